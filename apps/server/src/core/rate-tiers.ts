@@ -1,0 +1,18 @@
+import { LIMITS } from "@messenger/contract";
+
+/** Requests allowed in each window, for one user, bot or address. */
+export const RATE_TIERS = {
+  message: { points: LIMITS.messagesPerMinute, seconds: 60 },
+  botMessage: { points: 30, seconds: 1 },
+  read: { points: 1200, seconds: 60 },
+  write: { points: 300, seconds: 60 },
+  signal: { points: 3000, seconds: 60 },
+  search: { points: 120, seconds: 60 },
+  create: { points: 30, seconds: 60 },
+  upload: { points: 120, seconds: 60 },
+  download: { points: 3000, seconds: 60 },
+  guess: { points: 10, seconds: 300 },
+  costly: { points: 10, seconds: 600 },
+} as const;
+
+export type RateTier = keyof typeof RATE_TIERS;

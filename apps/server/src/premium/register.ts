@@ -1,0 +1,3 @@
+import type { Context } from "../core/context";
+
+export function registerPremium(_context: Context): void {}

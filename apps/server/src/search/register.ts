@@ -1,0 +1,3 @@
+import type { Context } from "../core/context";
+
+export function registerSearch(_context: Context): void {}

@@ -1,0 +1,5 @@
+export * from "./alerts";
+export * from "./files";
+export type * from "./interface";
+export type * from "./platform";
+export type * from "./state";
