@@ -103,13 +103,15 @@ CREATE TABLE "reactions" (
 	CONSTRAINT "reactions_chat_id_seq_user_id_pk" PRIMARY KEY("chat_id","seq","user_id")
 );
 --> statement-breakpoint
-CREATE TABLE "privacy_settings" (
-	"user_id" uuid PRIMARY KEY NOT NULL,
-	"theme" text NOT NULL,
-	"app_lock" boolean NOT NULL,
-	"crash_reports" boolean NOT NULL,
-	"privacy" jsonb NOT NULL,
-	"notifications" jsonb NOT NULL
+CREATE TABLE "presence" (
+	"user_id" uuid NOT NULL,
+	"server_id" uuid NOT NULL,
+	CONSTRAINT "presence_user_id_server_id_pk" PRIMARY KEY("user_id","server_id")
+);
+--> statement-breakpoint
+CREATE TABLE "presence_servers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"alive_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "relations" (
@@ -119,6 +121,12 @@ CREATE TABLE "relations" (
 	"is_blocked" boolean DEFAULT false NOT NULL,
 	"rev" integer NOT NULL,
 	CONSTRAINT "relations_owner_id_other_id_pk" PRIMARY KEY("owner_id","other_id")
+);
+--> statement-breakpoint
+CREATE TABLE "username_holds" (
+	"username" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"until" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -140,13 +148,34 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_username_unique" UNIQUE("username")
 );
 --> statement-breakpoint
+CREATE TABLE "audience_exceptions" (
+	"owner_id" uuid NOT NULL,
+	"other_id" uuid NOT NULL,
+	"topic" text NOT NULL,
+	"list" text NOT NULL,
+	CONSTRAINT "audience_exceptions_owner_id_other_id_topic_pk" PRIMARY KEY("owner_id","other_id","topic")
+);
+--> statement-breakpoint
+CREATE TABLE "privacy_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"theme" text NOT NULL,
+	"app_lock" boolean NOT NULL,
+	"crash_reports" boolean NOT NULL,
+	"audiences" jsonb NOT NULL,
+	"first_messages" text NOT NULL,
+	"notifications" jsonb NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chats" ADD CONSTRAINT "chats_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "privacy_settings" ADD CONSTRAINT "privacy_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence" ADD CONSTRAINT "presence_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "relations" ADD CONSTRAINT "relations_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "relations" ADD CONSTRAINT "relations_other_id_users_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "username_holds" ADD CONSTRAINT "username_holds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audience_exceptions" ADD CONSTRAINT "audience_exceptions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "privacy_settings" ADD CONSTRAINT "privacy_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "bot_updates_bot_id_id_index" ON "bot_updates" USING btree ("bot_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chats_one_per_pair" ON "chats" USING btree (least("owner_id", "peer_id"),greatest("owner_id", "peer_id")) WHERE "chats"."type" in ('private', 'bot');--> statement-breakpoint
 CREATE INDEX "chats_deleted" ON "chats" USING btree ("deleted_at") WHERE "chats"."deleted_at" is not null;--> statement-breakpoint
@@ -160,4 +189,9 @@ CREATE INDEX "messages_mentioning" ON "messages" USING btree ("chat_id","seq") W
 CREATE INDEX "messages_attachment" ON "messages" USING btree ("attachment_id") WHERE "messages"."attachment_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_search" ON "messages" USING gin ("chat_id","search");--> statement-breakpoint
 CREATE INDEX "reactions_user_id_index" ON "reactions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "relations_owner_id_rev_index" ON "relations" USING btree ("owner_id","rev");
+CREATE INDEX "relations_owner_id_rev_index" ON "relations" USING btree ("owner_id","rev");--> statement-breakpoint
+CREATE INDEX "relations_other_id_index" ON "relations" USING btree ("other_id");--> statement-breakpoint
+CREATE INDEX "username_holds_user_id_index" ON "username_holds" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_username_prefix" ON "users" USING btree ("username" collate "C");--> statement-breakpoint
+CREATE INDEX "users_awaiting_erasure" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
+CREATE INDEX "audience_exceptions_other_id_index" ON "audience_exceptions" USING btree ("other_id");

@@ -10,17 +10,25 @@ import { nameText, paragraphText, storableString, usernameSchema } from "./text"
 /** A person as one viewer may see them. What is hidden looks the same as what was never set. */
 export const profileSchema = z.object({
   id: userIdSchema,
+  /** Null for a viewer who may not find this person by search. */
   username: z.string().nullable(),
   displayName: z.string(),
   /** A path on the server. Add `?size=small` for lists. */
   avatarUrl: z.string().nullable(),
   bio: z.string(),
   online: z.boolean(),
+  /** Null while online. */
   lastSeenAt: instantSchema.nullable(),
   isBot: z.boolean(),
   isDeleted: z.boolean(),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+export const DELETED_ACCOUNT_NAME = "Deleted account";
+export const USERNAME_HOLD_DAYS = 30;
+export const DELETION_DELAY_DAYS = 30;
+
+export const isBotUsername = (username: string): boolean => username.endsWith("bot");
 
 export const meSchema = z.object({
   id: userIdSchema,
@@ -62,6 +70,9 @@ export const updateMe = endpoint({
 /** `PUT` takes the image's bytes as its body, and `DELETE` removes it. Both answer `{ done: true }`. */
 export const MY_AVATAR_PATH = "/me/avatar";
 export const chatAvatarPath = (chatId: string) => `/chats/${chatId}/avatar`;
+/** Where a picture is fetched. Each new picture has a new key. */
+export const userAvatarUrl = (userId: string, key: string) => `/users/${userId}/avatar/${key}`;
+export const chatAvatarUrl = (chatId: string, key: string) => `${chatAvatarPath(chatId)}/${key}`;
 export const MAX_AVATAR_BYTES = 10 * 1024 ** 2;
 
 export const checkUsername = endpoint({
@@ -75,7 +86,7 @@ export const checkUsername = endpoint({
 export const findUsers = endpoint({
   method: "get",
   path: "/users",
-  summary: "Find people and bots by username",
+  summary: "Find people and bots by the first three or more letters of their username",
   query: typedName,
   response: z.array(profileSchema),
 });

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { endpoint } from "./endpoint";
-import { notificationSettingsSchema } from "./notifications";
-import { privacySchema } from "./privacy";
+import { DEFAULT_NOTIFICATION_SETTINGS, notificationSettingsSchema } from "./notifications";
+import { DEFAULT_PRIVACY, privacySchema } from "./privacy";
 
 /** Everything that follows the account from device to device. */
 export const settingsSchema = z.object({
@@ -13,6 +13,14 @@ export const settingsSchema = z.object({
   notifications: notificationSettingsSchema,
 });
 export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  theme: "system",
+  appLock: false,
+  crashReports: true,
+  privacy: DEFAULT_PRIVACY,
+  notifications: DEFAULT_NOTIFICATION_SETTINGS,
+};
 
 export const settingsChangeSchema = settingsSchema
   .extend({ privacy: privacySchema.partial().strict(), notifications: notificationSettingsSchema.partial().strict() })

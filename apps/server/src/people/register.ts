@@ -1,4 +1,9 @@
 import type { Context } from "../core/context";
 import type { Messaging } from "../messages/messaging";
+import { serveDirectory } from "./directory";
+import { serveOwnAccount } from "./own-routes";
 
-export function registerPeople(_context: Context, _messaging: Messaging): void {}
+export function registerPeople(context: Context, _messaging: Messaging): void {
+  serveOwnAccount(context);
+  serveDirectory(context);
+}

@@ -1,41 +1,41 @@
-import type { NotificationSettings, Privacy, Settings, UserId } from "@messenger/contract";
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import type { UserId } from "@messenger/contract";
+import { sql } from "drizzle-orm";
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../db/columns";
 
-export const users = pgTable("users", {
-  id: uuid("id").$type<UserId>().primaryKey().defaultRandom(),
-  authSubject: text("auth_subject").unique(),
-  username: text("username").unique(),
-  displayName: text("display_name").notNull().default(""),
-  avatarKey: text("avatar_key"),
-  bio: text("bio").notNull().default(""),
-  lastSeenAt: instant("last_seen_at"),
-  premiumUntil: instant("premium_until"),
-  isBot: boolean("is_bot").notNull().default(false),
-  /** Rises with each change to what is this person's own. */
-  rev: integer("rev").notNull().default(0),
-  createdAt: instant("created_at").notNull().defaultNow(),
-  suspendedAt: instant("suspended_at"),
-  deletionRequestedAt: instant("deletion_requested_at"),
-  /** An erased account keeps only its id, which other people's chats refer to. */
-  erasedAt: instant("erased_at"),
-});
+export const users = pgTable(
+  "users",
+  {
+    id: uuid("id").$type<UserId>().primaryKey().defaultRandom(),
+    authSubject: text("auth_subject").unique(),
+    username: text("username").unique(),
+    displayName: text("display_name").notNull().default(""),
+    avatarKey: text("avatar_key"),
+    bio: text("bio").notNull().default(""),
+    lastSeenAt: instant("last_seen_at"),
+    premiumUntil: instant("premium_until"),
+    isBot: boolean("is_bot").notNull().default(false),
+    /** Rises with each change to what is this person's own. */
+    rev: integer("rev").notNull().default(0),
+    createdAt: instant("created_at").notNull().defaultNow(),
+    suspendedAt: instant("suspended_at"),
+    deletionRequestedAt: instant("deletion_requested_at"),
+    /** An erased account keeps only its id, which other people's chats refer to. */
+    erasedAt: instant("erased_at"),
+  },
+  (table) => [
+    index("users_username_prefix").on(sql`${table.username} collate "C"`),
+    index("users_awaiting_erasure")
+      .on(table.deletionRequestedAt)
+      .where(sql`${table.deletionRequestedAt} is not null`),
+  ],
+);
 
 export const userColumn = (name: string) =>
   uuid(name)
     .$type<UserId>()
     .notNull()
     .references(() => users.id);
-
-/** No row means the defaults. */
-export const privacySettings = pgTable("privacy_settings", {
-  userId: userColumn("user_id").primaryKey(),
-  theme: text("theme").$type<Settings["theme"]>().notNull(),
-  appLock: boolean("app_lock").notNull(),
-  crashReports: boolean("crash_reports").notNull(),
-  privacy: jsonb("privacy").$type<Privacy>().notNull(),
-  notifications: jsonb("notifications").$type<NotificationSettings>().notNull(),
-});
 
 export const relations = pgTable(
   "relations",
@@ -46,5 +46,29 @@ export const relations = pgTable(
     isBlocked: boolean("is_blocked").notNull().default(false),
     rev: integer("rev").notNull(),
   },
-  (table) => [primaryKey({ columns: [table.ownerId, table.otherId] }), index().on(table.ownerId, table.rev)],
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.otherId] }),
+    index().on(table.ownerId, table.rev),
+    index().on(table.otherId),
+  ],
+);
+
+/** A username that was given up. Until `until`, only its last holder can take it. */
+export const usernameHolds = pgTable(
+  "username_holds",
+  { username: text("username").primaryKey(), userId: userColumn("user_id"), until: instant("until").notNull() },
+  (table) => [index().on(table.userId)],
+);
+
+/** Each running server renews its row, so that the others notice when it dies. */
+export const presenceServers = pgTable("presence_servers", {
+  id: uuid("id").primaryKey(),
+  aliveAt: instant("alive_at").notNull(),
+});
+
+/** Someone is online while a server holds a row for them. */
+export const presence = pgTable(
+  "presence",
+  { userId: userColumn("user_id"), serverId: uuid("server_id").notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.serverId] })],
 );
