@@ -1,14 +1,46 @@
-import type { AttachmentId, AttachmentKind } from "@messenger/contract";
-import { jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { AttachmentId, AttachmentKind, UploadFields } from "@messenger/contract";
+import { bigint, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../db/columns";
 import type { AttachmentFacts } from "../messages/tables";
 import { userColumn } from "../people/tables";
 
-/** A finished upload. Its owner may attach it to messages, which copy `kind` and `facts`. */
-export const attachments = pgTable("attachments", {
-  id: uuid("id").$type<AttachmentId>().primaryKey(),
+const attachmentId = (name: string) => uuid(name).$type<AttachmentId>().notNull();
+
+/** An unfinished upload. It becomes the attachment of the same id. */
+export const uploads = pgTable("uploads", {
+  id: attachmentId("id").primaryKey(),
   ownerId: userColumn("owner_id"),
-  kind: text("kind").$type<AttachmentKind>().notNull(),
-  facts: jsonb("facts").$type<AttachmentFacts>().notNull(),
-  createdAt: instant("created_at").notNull(),
+  sizeBytes: bigint("size_bytes", { mode: "number" }).notNull(),
+  fields: jsonb("fields").$type<UploadFields>().notNull(),
+  touchedAt: instant("touched_at").notNull(),
 });
+
+/** A finished upload. Its owner may attach it to messages, which copy `kind` and `facts`. */
+export const attachments = pgTable(
+  "attachments",
+  {
+    id: attachmentId("id").primaryKey(),
+    ownerId: userColumn("owner_id"),
+    kind: text("kind").$type<AttachmentKind>().notNull(),
+    facts: jsonb("facts").$type<AttachmentFacts>().notNull(),
+    createdAt: instant("created_at").notNull(),
+  },
+  (table) => [index().on(table.ownerId)],
+);
+
+/** The bytes as uploaded, a photo's cleaned copy, or a thumbnail. */
+export type Rendition = "original" | "photo" | "thumbnail";
+
+/** One object in the file store. A file stays in the segments that it arrived in, so finishing it copies nothing. */
+export const fileSegments = pgTable(
+  "file_segments",
+  {
+    id: uuid("id").primaryKey(),
+    attachmentId: attachmentId("attachment_id"),
+    rendition: text("rendition").$type<Rendition>().notNull(),
+    /** Null until the object is stored. */
+    start: bigint("start", { mode: "number" }),
+    length: integer("length").notNull(),
+  },
+  (table) => [uniqueIndex("file_segments_place").on(table.attachmentId, table.rendition, table.start)],
+);

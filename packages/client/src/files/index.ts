@@ -1,1 +1,5 @@
-export {};
+export type { AesGcm, Bytes, FileAccess } from "./access";
+export { downloadSecretFile } from "./download";
+export { type DeviceAttachment, revealFile, type SealedFile, sealedFileSchema } from "./sealed-file";
+export { cancelUpload, uploadFile, type UploadTicket } from "./upload";
+export { webCryptoAes } from "./web-crypto";

@@ -1,0 +1,78 @@
+import type { AttachmentId } from "@messenger/contract";
+import { and, asc, desc, eq, inArray, isNotNull, lt, notExists, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import type { Context, Queryable } from "../core/context";
+import { fileSegments, type Rendition } from "./tables";
+
+export interface StoredFile {
+  id: AttachmentId;
+  rendition: Rendition;
+}
+
+const REMOVED_AT_ONCE = 100;
+
+const keyOf = (segmentId: string) => `attachments/${segmentId}`;
+
+export const segmentsOf = ({ id, rendition }: StoredFile) =>
+  sql`${eq(fileSegments.attachmentId, id)} and ${eq(fileSegments.rendition, rendition)}`;
+
+/** Stores bytes at `start`, unless another request took that place first or the file was removed meanwhile. */
+export async function addSegment({ db, files }: Context, file: StoredFile, start: number, bytes: Uint8Array) {
+  const id = crypto.randomUUID();
+  // The row comes first, so that a crash leaves no object that nothing knows of.
+  await db.insert(fileSegments).values({ id, attachmentId: file.id, rendition: file.rendition, length: bytes.length });
+  await files.write(keyOf(id), bytes);
+
+  const rival = alias(fileSegments, "rival");
+  const taken = and(eq(rival.attachmentId, file.id), eq(rival.rendition, file.rendition), eq(rival.start, start));
+  const placed = await db
+    .update(fileSegments)
+    .set({ start })
+    .where(and(eq(fileSegments.id, id), notExists(db.select().from(rival).where(taken))))
+    .returning({ id: fileSegments.id });
+  if (placed.length > 0) return true;
+
+  await files.remove(keyOf(id));
+  await db.delete(fileSegments).where(eq(fileSegments.id, id));
+  return false;
+}
+
+const placedSegment = {
+  id: fileSegments.id,
+  start: sql`${fileSegments.start}`.mapWith(Number),
+  length: fileSegments.length,
+};
+
+export async function storedLength(db: Queryable, file: StoredFile): Promise<number> {
+  const [last] = await db
+    .select(placedSegment)
+    .from(fileSegments)
+    .where(and(segmentsOf(file), isNotNull(fileSegments.start)))
+    .orderBy(desc(fileSegments.start))
+    .limit(1);
+  return last ? last.start + last.length : 0;
+}
+
+/** The bytes from `from` up to but not including `to`, as lazy pieces. */
+export async function openRange({ db, files }: Context, file: StoredFile, from: number, to: number): Promise<Blob[]> {
+  const reachesRange = sql`${fileSegments.start} + ${fileSegments.length} > ${from}`;
+  const segments = await db
+    .select(placedSegment)
+    .from(fileSegments)
+    .where(and(segmentsOf(file), lt(fileSegments.start, to), reachesRange))
+    .orderBy(asc(fileSegments.start));
+  return segments.map(({ id, start, length }) =>
+    files.open(keyOf(id)).slice(Math.max(0, from - start), Math.min(length, to - start)),
+  );
+}
+
+/** Objects go before their rows, so that an interrupted removal is found again. */
+export async function removeSegments({ db, files }: Context, which: SQL): Promise<void> {
+  for (;;) {
+    const found = await db.select({ id: fileSegments.id }).from(fileSegments).where(which).limit(REMOVED_AT_ONCE);
+    if (found.length === 0) return;
+    const ids = found.map(({ id }) => id);
+    await Promise.all(ids.map((id) => files.remove(keyOf(id))));
+    await db.delete(fileSegments).where(inArray(fileSegments.id, ids));
+  }
+}
