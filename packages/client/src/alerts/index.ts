@@ -1,1 +1,1 @@
-export {};
+export { badgeCount, isMuted } from "./levels";
