@@ -22,11 +22,35 @@ CREATE TABLE "uploads" (
 	"touched_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bot_numbers" (
+	"number" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "bot_numbers_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 100000 CACHE 1),
+	"subject_id" uuid NOT NULL,
+	CONSTRAINT "bot_numbers_subject_id_unique" UNIQUE("subject_id")
+);
+--> statement-breakpoint
 CREATE TABLE "bot_updates" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "bot_updates_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"bot_id" uuid NOT NULL,
 	"chat_id" uuid NOT NULL,
-	"seq" integer NOT NULL
+	"seq" integer NOT NULL,
+	"update_id" integer,
+	"queued_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bots" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"commands" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"last_update_id" integer DEFAULT 0 NOT NULL,
+	"webhook_url" text,
+	"webhook_secret" text,
+	"leased_until" timestamp (3) with time zone,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	"last_error" text,
+	"last_error_at" timestamp (3) with time zone,
+	CONSTRAINT "bots_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "chats" (
@@ -119,6 +143,11 @@ CREATE TABLE "reactions" (
 	CONSTRAINT "reactions_chat_id_seq_user_id_pk" PRIMARY KEY("chat_id","seq","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "avatar_files" (
+	"key" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "presence" (
 	"user_id" uuid NOT NULL,
 	"server_id" uuid NOT NULL,
@@ -192,6 +221,8 @@ CREATE TABLE "privacy_settings" (
 --> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bots" ADD CONSTRAINT "bots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bots" ADD CONSTRAINT "bots_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chats" ADD CONSTRAINT "chats_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -204,7 +235,8 @@ ALTER TABLE "audience_exceptions" ADD CONSTRAINT "audience_exceptions_owner_id_u
 ALTER TABLE "privacy_settings" ADD CONSTRAINT "privacy_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attachments_owner_id_index" ON "attachments" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "file_segments_place" ON "file_segments" USING btree ("attachment_id","rendition","start");--> statement-breakpoint
-CREATE INDEX "bot_updates_bot_id_id_index" ON "bot_updates" USING btree ("bot_id","id");--> statement-breakpoint
+CREATE INDEX "bot_updates_bot_id_update_id_id_index" ON "bot_updates" USING btree ("bot_id","update_id","id");--> statement-breakpoint
+CREATE INDEX "bots_owner_id_index" ON "bots" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chats_one_per_pair" ON "chats" USING btree (least("owner_id", "peer_id"),greatest("owner_id", "peer_id")) WHERE "chats"."type" in ('private', 'bot');--> statement-breakpoint
 CREATE INDEX "chats_deleted" ON "chats" USING btree ("deleted_at") WHERE "chats"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_rev_index" ON "memberships" USING btree ("user_id","rev");--> statement-breakpoint

@@ -72,3 +72,9 @@ export const presence = pgTable(
   { userId: userColumn("user_id"), serverId: uuid("server_id").notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.serverId] })],
 );
+
+/** Written before a picture's files are, so that a job can find those that nothing refers to. */
+export const avatarFiles = pgTable("avatar_files", {
+  key: text("key").primaryKey(),
+  createdAt: instant("created_at").notNull(),
+});
