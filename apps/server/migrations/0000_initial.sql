@@ -129,7 +129,7 @@ CREATE TABLE "messages" (
 	"edited_at" timestamp (3) with time zone,
 	"deleted_at" timestamp (3) with time zone,
 	"reaction_summary" jsonb,
-	"first_rev" integer,
+	"revised" boolean,
 	CONSTRAINT "messages_chat_id_seq_pk" PRIMARY KEY("chat_id","seq")
 );
 --> statement-breakpoint
@@ -244,7 +244,7 @@ CREATE INDEX "memberships_admins" ON "memberships" USING btree ("chat_id","user_
 CREATE INDEX "memberships_removed" ON "memberships" USING btree ("chat_id","user_id") WHERE "memberships"."state" = 'removed';--> statement-breakpoint
 CREATE INDEX "memberships_bots" ON "memberships" USING btree ("chat_id") WHERE "memberships"."is_bot";--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
-CREATE INDEX "messages_changed" ON "messages" USING btree ("chat_id","rev") WHERE "messages"."first_rev" is not null;--> statement-breakpoint
+CREATE INDEX "messages_changed" ON "messages" USING btree ("chat_id","rev") WHERE "messages"."revised";--> statement-breakpoint
 CREATE INDEX "messages_mentioning" ON "messages" USING btree ("chat_id","seq") WHERE "messages"."mentions" is not null;--> statement-breakpoint
 CREATE INDEX "messages_attachment" ON "messages" USING btree ("attachment_id") WHERE "messages"."attachment_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_search" ON "messages" USING gin ("chat_id","search");--> statement-breakpoint

@@ -10,8 +10,15 @@ export const titleSchema = nameText(LIMITS.titleLength);
 export const descriptionSchema = paragraphText(LIMITS.descriptionLength);
 
 const newcomers = z.array(userIdSchema).max(LIMITS.membersAddedAtOnce);
-/** `invited` could not be added directly and were offered the link instead. It never tells a block from a setting. */
-const additionSchema = z.object({ added: z.array(userIdSchema), invited: z.array(userIdSchema) });
+/**
+ * `invited` could not be added directly and were sent the link instead; `unreached` could not be sent it either.
+ * Neither tells a block from a setting.
+ */
+const additionSchema = z.object({
+  added: z.array(userIdSchema),
+  invited: z.array(userIdSchema),
+  unreached: z.array(userIdSchema),
+});
 export type Addition = z.infer<typeof additionSchema>;
 
 const memberParams = chatParamsSchema.extend({ userId: userIdSchema });

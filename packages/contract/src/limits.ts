@@ -12,6 +12,9 @@ export const LIMITS = {
   memberPage: 100,
   membersAddedAtOnce: 200,
   groupMembers: 200_000,
+  /** Above this many members, reactions and member counts are gathered, and typing and join notes are not sent. */
+  smallChatMembers: 100,
+  distinctReactions: 50,
   forwardTargets: 10,
   mentionsPerMessage: 50,
   /** Unread and mention counts stop here. */

@@ -93,3 +93,6 @@ export const memberships = pgTable(
       .where(sql`${table.isBot}`),
   ],
 );
+
+export type ChatRow = typeof chats.$inferSelect;
+export type MembershipRow = typeof memberships.$inferSelect;

@@ -29,15 +29,15 @@ export const messages = pgTable(
     replyToSeq: integer("reply_to_seq"),
     /** The person or channel that a forward came from. */
     forwardedFromId: uuid("forwarded_from_id"),
-    mentions: uuid("mentions").$type<UserId>().array(),
+    mentions: uuid("mentions").array().$type<UserId[]>(),
     silent: boolean("silent"),
     /** Sent while blocked, so it exists for its sender alone. */
     withheld: boolean("withheld"),
     editedAt: instant("edited_at"),
     deletedAt: instant("deleted_at"),
     reactionSummary: jsonb("reaction_summary").$type<Pick<Message, "reactions" | "lastReaction" | "sealedReactions">>(),
-    /** The first `rev`, once a change has replaced it. */
-    firstRev: integer("first_rev"),
+    /** Changed since it was sent. */
+    revised: boolean("revised"),
   },
   (table) => [
     primaryKey({ columns: [table.chatId, table.seq] }),
@@ -45,7 +45,7 @@ export const messages = pgTable(
     // New messages are found by `seq`, so a send does not pay for this index.
     index("messages_changed")
       .on(table.chatId, table.rev)
-      .where(sql`${table.firstRev} is not null`),
+      .where(sql`${table.revised}`),
     index("messages_mentioning")
       .on(table.chatId, table.seq)
       .where(sql`${table.mentions} is not null`),
@@ -75,3 +75,5 @@ export const hiddenMessages = pgTable(
   { userId: userId("user_id"), chatId: chatId(), seq: integer("seq").notNull(), rev: integer("rev").notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.chatId, table.seq] })],
 );
+
+export type MessageRow = typeof messages.$inferSelect;

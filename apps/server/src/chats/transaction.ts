@@ -1,0 +1,37 @@
+import { DatabaseError } from "pg";
+import type { Context, Queryable } from "../core/context";
+
+/** A transaction in progress, and what to tell devices once it is on disk. */
+export interface Work {
+  tx: Queryable;
+  context: Context;
+  afterCommit: (effect: () => void | Promise<void>) => void;
+}
+
+const DEADLOCK = "40P01";
+
+/** The code of the database's own error, if that is what this is. Drizzle wraps it. */
+export function sqlState(error: unknown): string | undefined {
+  const cause = error instanceof Error && !(error instanceof DatabaseError) ? error.cause : error;
+  return cause instanceof DatabaseError ? cause.code : undefined;
+}
+
+/** Runs `change` in a transaction, again if it is chosen to break a deadlock. Lock chats, then users, then the rest. */
+export async function transact<T>(context: Context, change: (work: Work) => Promise<T>, attempts = 3): Promise<T> {
+  const effects: Parameters<Work["afterCommit"]>[0][] = [];
+  let result: T;
+  try {
+    result = await context.db.transaction((tx) =>
+      change({ tx, context, afterCommit: (effect) => effects.push(effect) }),
+    );
+  } catch (error) {
+    if (sqlState(error) === DEADLOCK && attempts > 1) return transact(context, change, attempts - 1);
+    throw error;
+  }
+  for (const effect of effects) await effect();
+  return result;
+}
+
+/** Runs several reads on one state of the database, so that rows agree with the revision reported beside them. */
+export const inSnapshot = <T>(context: Context, read: (tx: Queryable) => Promise<T>): Promise<T> =>
+  context.db.transaction(read, { isolationLevel: "repeatable read", accessMode: "read only" });
