@@ -3,6 +3,7 @@ CREATE TABLE "attachments" (
 	"owner_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"facts" jsonb NOT NULL,
+	"uploaded_bytes" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

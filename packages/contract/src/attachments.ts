@@ -47,7 +47,8 @@ export const fileTooLarge = (limitBytes: number) =>
 
 export const tooManyPixels = () => new Refusal("too_large", "This picture has too many pixels.");
 
-const NAME_STEM_LENGTH = 120;
+/** The most that file systems allow. */
+const NAME_BYTES = 255;
 const NAME_EXTENSION = /\.[\p{L}\p{N}]{1,16}$/u;
 const fileNameText = nameText(1024);
 
@@ -57,7 +58,12 @@ export function cleanFileName(given: string): string {
   const name = fileNameText.safeParse(lastPart?.replace(/[\0\u061c\u200e\u200f]/g, "")).data;
   if (name === undefined || /^\.+$/.test(name)) return "file";
   const extension = NAME_EXTENSION.exec(name)?.[0] ?? "";
-  return truncate(name.slice(0, name.length - extension.length), NAME_STEM_LENGTH) + extension;
+  const stem = name.slice(0, name.length - extension.length);
+  for (let characters = Math.min(stem.length, NAME_BYTES); characters > 0; characters -= 5) {
+    const shortened = truncate(stem, characters) + extension;
+    if (new TextEncoder().encode(shortened).length <= NAME_BYTES) return shortened;
+  }
+  return stem ? `file${extension}` : name;
 }
 
 export const withExtension = (name: string, extension: string) => `${name.replace(NAME_EXTENSION, "")}.${extension}`;
@@ -67,6 +73,11 @@ export const UNKNOWN_MIME = "application/octet-stream";
 /** `Audio/MP4; codecs=opus` becomes `audio/mp4`. */
 export const cleanMime = (given: string): string =>
   /^\s*([\w.+-]{1,64}\/[\w.+-]{1,127})\s*(?:;|$)/.exec(given)?.[1]?.toLowerCase() ?? UNKNOWN_MIME;
+
+const INERT_TYPE = /^(image\/(jpeg|png|gif|webp)|(audio|video)\/[\w.-]+)$/;
+
+/** The type to hand a browser: anything that it might run as a document becomes bare bytes. */
+export const inertMime = (mime: string): string => (INERT_TYPE.test(mime) ? mime : UNKNOWN_MIME);
 
 const wholeNumber = (max: number) => z.coerce.number<number | string>().int().min(0).max(max).optional();
 

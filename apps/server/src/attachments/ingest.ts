@@ -21,16 +21,14 @@ import type { AttachmentFacts } from "../messages/tables";
 import { entitlement } from "../premium/entitlement";
 import { renderPhoto, renderThumbnail } from "./images";
 import { dropUploads } from "./release";
-import { addSegment, openRange, removeSegments, segmentsOf, storedLength } from "./segments";
+import { addSegment, openRange, readWhole, removeSegments, SEGMENT_BYTES, segmentsOf, storedLength } from "./segments";
 import { attachments, uploads } from "./tables";
 
-/** The most that an upload holds in memory, and the most that a killed server loses of it. */
-const SEGMENT_BYTES = 4 * 1024 * 1024;
 const OPAQUE: UploadFields = { kind: "file", filename: "", filetype: UNKNOWN_MIME, encrypted: true };
 const MEDIA_TYPES: Partial<Record<AttachmentKind, string>> = { video: "video/", voice: "audio/" };
 
 export type PendingUpload = typeof uploads.$inferSelect;
-export type NewUpload = Pick<PendingUpload, "id" | "ownerId" | "sizeBytes">;
+type NewUpload = Pick<PendingUpload, "id" | "ownerId" | "sizeBytes">;
 type Description = { kind: AttachmentKind; facts: AttachmentFacts };
 
 function readFields(declared: unknown): UploadFields {
@@ -111,8 +109,7 @@ async function describeAsDeclared(context: Context, { id, fields, sizeBytes }: P
 /** Stores the cleaned copy and its thumbnail. What cannot be decoded is described as a file. */
 async function describePhoto(context: Context, upload: PendingUpload): Promise<Description> {
   const { id } = upload;
-  const pieces = await openRange(context, { id, rendition: "original" }, 0, upload.sizeBytes);
-  const original = Buffer.concat(await Promise.all(pieces.map((piece) => piece.bytes())));
+  const original = await readWhole(await openRange(context, { id, rendition: "original" }, 0, upload.sizeBytes));
   try {
     const { bytes, mime, extension, width, height } = await renderPhoto(original);
     const thumbnail = await renderThumbnail(bytes);
@@ -134,11 +131,12 @@ async function describePhoto(context: Context, upload: PendingUpload): Promise<D
 
 /** Turns an upload whose bytes have all arrived into an attachment. It is safe to repeat. */
 export async function finishUpload(context: Context, upload: PendingUpload): Promise<UploadResult> {
-  const { id, ownerId } = upload;
+  const { id, ownerId, sizeBytes: uploadedBytes } = upload;
   const { kind, facts } = await (upload.fields.kind === "photo" ? describePhoto : describeAsDeclared)(context, upload);
   await context.db.transaction(async (tx) => {
     const { rowCount } = await tx.delete(uploads).where(eq(uploads.id, id));
-    if (rowCount) await tx.insert(attachments).values({ id, ownerId, kind, facts, createdAt: context.now() });
+    if (rowCount)
+      await tx.insert(attachments).values({ id, ownerId, kind, facts, uploadedBytes, createdAt: context.now() });
   });
   if (kind === "photo") await removeSegments(context, segmentsOf({ id, rendition: "original" }));
   const { hasThumbnail: _hasThumbnail, ...shown } = facts;

@@ -9,6 +9,8 @@ export interface StoredFile {
   rendition: Rendition;
 }
 
+/** The most that a transfer holds in memory, and the most that a killed server loses of an upload. */
+export const SEGMENT_BYTES = 4 * 1024 * 1024;
 const REMOVED_AT_ONCE = 100;
 
 const keyOf = (segmentId: string) => `attachments/${segmentId}`;
@@ -64,6 +66,12 @@ export async function openRange({ db, files }: Context, file: StoredFile, from: 
   return segments.map(({ id, start, length }) =>
     files.open(keyOf(id)).slice(Math.max(0, from - start), Math.min(length, to - start)),
   );
+}
+
+export async function readWhole(pieces: Blob[]): Promise<Buffer<ArrayBuffer>> {
+  const read = [];
+  for (const piece of pieces) read.push(await piece.bytes());
+  return Buffer.concat(read);
 }
 
 /** Objects go before their rows, so that an interrupted removal is found again. */

@@ -23,6 +23,8 @@ export const attachments = pgTable(
     ownerId: userColumn("owner_id"),
     kind: text("kind").$type<AttachmentKind>().notNull(),
     facts: jsonb("facts").$type<AttachmentFacts>().notNull(),
+    /** Differs from the size in `facts` for a photo, which is encoded anew. */
+    uploadedBytes: bigint("uploaded_bytes", { mode: "number" }).notNull().default(0),
     createdAt: instant("created_at").notNull(),
   },
   (table) => [index().on(table.ownerId)],

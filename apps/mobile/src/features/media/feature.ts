@@ -1,3 +1,13 @@
+import type { MessageRef } from "@messenger/contract";
 import type { Feature } from "../../navigation/feature";
+import { MediaScreen } from "./MediaScreen";
 
-export const mediaFeature: Feature = { screens: {} };
+declare module "../../navigation/routes" {
+  interface Routes {
+    Media: MessageRef;
+  }
+}
+
+export const mediaFeature: Feature = {
+  screens: { Media: { component: MediaScreen, title: "Photo or video", path: "chat/:chatId/media/:seq" } },
+};

@@ -1,0 +1,49 @@
+import type { LocalFile } from "@messenger/client";
+import { fileTooLarge, PLAN_LIMITS } from "@messenger/contract";
+import FileIcon from "lucide-react-native/icons/file";
+import ImageIcon from "lucide-react-native/icons/image";
+import Plus from "lucide-react-native/icons/plus";
+import Video from "lucide-react-native/icons/video";
+import { useAccountState } from "../../account";
+import { fileAccess } from "../../platform/files";
+import { IconButton, showMenu } from "../../ui";
+import { pickFile, pickPhoto, pickVideo } from "./pick";
+
+interface AttachButtonProps {
+  secret: boolean;
+  onPick: (file: LocalFile) => void;
+}
+
+export function AttachButton({ secret, onPick }: AttachButtonProps) {
+  const { fileBytes } = useAccountState(({ me }) => (me.isPremium ? PLAN_LIMITS.premium : PLAN_LIMITS.free));
+
+  async function take(picking: Promise<LocalFile | null>) {
+    const file = await picking;
+    if (!file) return;
+    if (file.sizeBytes <= fileBytes) return onPick(file);
+    await fileAccess.discard(file);
+    throw fileTooLarge(fileBytes);
+  }
+
+  const openSheet = () =>
+    showMenu({
+      title: "Attach",
+      items: [
+        {
+          label: "Photo",
+          description: "Its location is removed",
+          icon: ImageIcon,
+          onPress: () => take(pickPhoto(secret)),
+        },
+        {
+          label: "Video",
+          description: "Sent as recorded, with any location",
+          icon: Video,
+          onPress: () => take(pickVideo()),
+        },
+        { label: "File", description: "Sent unchanged", icon: FileIcon, onPress: () => take(pickFile()) },
+      ],
+    });
+
+  return <IconButton icon={Plus} label="Attach" color="muted" onPress={openSheet} />;
+}

@@ -1,0 +1,78 @@
+import { useEventListener } from "expo";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { useAccountState } from "../../account";
+import type { RemoteSource } from "../../platform/remote-source";
+import { space, themedStyles } from "../../theme";
+import { EmptyState, ErrorState, Spinner } from "../../ui";
+import type { MediaFile } from "./media-file";
+import { Picture } from "./Picture";
+import { TransferBar } from "./TransferBar";
+import { useMediaSource } from "./useMediaSource";
+import { stopVoicePlayback } from "./useVoicePlayback";
+
+function Video({ source, onFail }: { source: RemoteSource; onFail: () => void }) {
+  const styles = useStyles();
+  const player = useVideoPlayer(source);
+  useEventListener(player, "statusChange", ({ status }) => {
+    if (status === "error") onFail();
+  });
+  useEffect(() => {
+    stopVoicePlayback();
+    player.play();
+  }, [player]);
+  return <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.video} />;
+}
+
+/** A photo or a video, as large as the screen allows. */
+export function MediaStage({ file, onRetry }: { file: MediaFile; onRetry: () => void }) {
+  const styles = useStyles();
+  const online = useAccountState(({ connection }) => connection === "online");
+  const { source, error, progress } = useMediaSource(file, "file");
+  const [outcome, setOutcome] = useState<"shown" | "failed">();
+  const fail = () => setOutcome("failed");
+
+  if (error) return <ErrorState error={error} onRetry={onRetry} />;
+  if (outcome === "failed") {
+    return (
+      <EmptyState
+        title={file.kind === "video" ? "Can't play this video" : "Can't show this photo"}
+        hint={online ? "Save it and open it in another app." : "You are offline."}
+        action={{ label: "Try again", onPress: onRetry }}
+      />
+    );
+  }
+  if (!source) {
+    return (
+      <View style={styles.waiting}>
+        <TransferBar direction="download" progress={progress ?? 0} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.stage}>
+      {file.kind === "video" ? (
+        <Video source={source} onFail={fail} />
+      ) : (
+        <>
+          {!outcome && <Spinner color="white" />}
+          <Picture
+            file={file}
+            part="file"
+            source={source}
+            contentFit="contain"
+            onLoad={() => setOutcome("shown")}
+            onError={fail}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  waiting: { flex: 1, justifyContent: "center", padding: space.xxxl },
+  stage: { flex: 1, justifyContent: "center", backgroundColor: colors.black },
+  video: { position: "absolute", width: "100%", height: "100%" },
+}));

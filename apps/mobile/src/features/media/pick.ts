@@ -1,0 +1,79 @@
+import type { LocalFile } from "@messenger/client";
+import { cleanFileName, cleanMime, tooManyPixels, UPLOAD_LIMITS } from "@messenger/contract";
+import { getDocumentAsync } from "expo-document-picker";
+import {
+  type ImagePickerAsset,
+  type ImagePickerOptions,
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from "expo-image-picker";
+import { fileAccess } from "../../platform/files";
+import { makeVideoPoster } from "../../platform/video-poster";
+import { confirm } from "../../ui";
+import { promptForPermission } from "./permission-prompt";
+import { preparePhoto } from "./prepare-photo";
+
+// Each picker resolves to null if the user turned back or access was denied.
+
+const LOCATION_WARNING = "A file is sent unchanged, so it may show where and when it was taken.";
+const CAMERA_FILE = /\.(heic|heif|dng|jpe?g|mov)$/i;
+
+async function asFile(asset: { uri: string; file?: Blob; mimeType?: string }, name: string): Promise<LocalFile> {
+  const { sizeBytes } = await fileAccess.adopt(asset);
+  return { kind: "file", uri: asset.uri, name: cleanFileName(name), mime: cleanMime(asset.mimeType ?? ""), sizeBytes };
+}
+
+async function confirmAsFile(file: LocalFile, reason = ""): Promise<LocalFile | null> {
+  const question = { title: "Send as file?", message: reason + LOCATION_WARNING, confirmLabel: "Send as file" };
+  if (await confirm(question)) return file;
+  await fileAccess.discard(file);
+  return null;
+}
+
+async function fromLibrary(options: ImagePickerOptions): Promise<ImagePickerAsset | null> {
+  if ((await requestMediaLibraryPermissionsAsync()).granted) {
+    return (await launchImageLibraryAsync(options)).assets?.[0] ?? null;
+  }
+  await promptForPermission("photos");
+  return null;
+}
+
+export async function pickPhoto(secret: boolean): Promise<LocalFile | null> {
+  // Android keeps a GIF moving only at full quality.
+  const asset = await fromLibrary({ mediaTypes: "images", quality: 1 });
+  if (!asset) return null;
+  const original = await asFile(asset, asset.fileName ?? "photo");
+  if (asset.width * asset.height > UPLOAD_LIMITS.photoPixels) {
+    await fileAccess.discard(original);
+    throw tooManyPixels();
+  }
+  return preparePhoto(original, secret).catch(() => confirmAsFile(original, "This picture can't be read as a photo. "));
+}
+
+export async function pickVideo(): Promise<LocalFile | null> {
+  // An iPhone then hands over H.264, which other devices play, in place of HEVC.
+  const preferredAssetRepresentationMode = UIImagePickerPreferredAssetRepresentationMode.Compatible;
+  const asset = await fromLibrary({ mediaTypes: "videos", preferredAssetRepresentationMode });
+  if (!asset) return null;
+  const original = await asFile(asset, asset.fileName ?? "video.mp4");
+  const poster = await makeVideoPoster(asset).catch(() => null);
+  if (!poster) return confirmAsFile(original, "This video can't be played here. ");
+  const { uri: thumbUri, ...measures } = poster;
+  await fileAccess.adopt(poster);
+  return { ...original, ...measures, kind: "video", thumbUri };
+}
+
+/** The file picker has no permission to ask for beforehand: a denial shows as its failure. */
+async function promptIfDenied(error: unknown): Promise<null> {
+  if (!(error instanceof Error && /permission|denied/i.test(error.message))) throw error;
+  await promptForPermission("files");
+  return null;
+}
+
+export async function pickFile(): Promise<LocalFile | null> {
+  const asset = (await getDocumentAsync({ base64: false }).catch(promptIfDenied))?.assets?.[0];
+  if (!asset) return null;
+  const file = await asFile(asset, asset.name);
+  return /^(image|video)\//.test(file.mime) || CAMERA_FILE.test(file.name) ? confirmAsFile(file) : file;
+}

@@ -1,0 +1,13 @@
+import type { AesGcm } from "@messenger/client";
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
+
+export const nativeAes: AesGcm = {
+  async encrypt(key, nonce, plain) {
+    const sealed = await aesEncryptAsync(plain, await AESEncryptionKey.import(key), { nonce: { bytes: nonce } });
+    return new Uint8Array(await sealed.ciphertext({ includeTag: true }));
+  },
+  async decrypt(key, nonce, encrypted) {
+    const sealed = AESSealedData.fromParts(nonce, encrypted);
+    return new Uint8Array(await aesDecryptAsync(sealed, await AESEncryptionKey.import(key)));
+  },
+};

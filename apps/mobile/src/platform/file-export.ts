@@ -1,0 +1,48 @@
+import { Directory, File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { type FileLabel, temporaryFile } from "./files";
+import type { RemoteSource } from "./remote-source";
+
+export interface Transfer {
+  /** From 0 to 1. */
+  onProgress(share: number): void;
+  signal: AbortSignal;
+}
+
+/** A way to hand a file to the rest of the device. It resolves to true if the user should be told that it is done. */
+export interface FileExport {
+  label: "Save" | "Share";
+  /** A source without headers is already on this device. */
+  run(source: RemoteSource, file: FileLabel & { sizeBytes: number }, transfer: Transfer): Promise<boolean>;
+}
+
+async function onDevice(...[{ uri, headers }, { name, sizeBytes }, transfer]: Parameters<FileExport["run"]>) {
+  if (!headers) return new File(uri);
+  return File.downloadFileAsync(uri, temporaryFile(name).file, {
+    headers,
+    signal: transfer.signal,
+    onProgress: ({ bytesWritten }) => transfer.onProgress(bytesWritten / Math.max(1, sizeBytes)),
+  });
+}
+
+export const fileExports: FileExport[] = [
+  {
+    label: "Save",
+    async run(source, label, transfer) {
+      // The picker rejects when it is dismissed.
+      const folder = await Directory.pickDirectoryAsync().catch(() => null);
+      if (!folder) return false;
+      const file = await onDevice(source, label, transfer);
+      await file.copy(folder);
+      return true;
+    },
+  },
+  {
+    label: "Share",
+    async run(source, label, transfer) {
+      const file = await onDevice(source, label, transfer);
+      await shareAsync(file.uri, { mimeType: label.mime, dialogTitle: label.name });
+      return false;
+    },
+  },
+];

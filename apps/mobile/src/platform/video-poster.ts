@@ -1,0 +1,33 @@
+import { PHOTO_SIDE } from "@messenger/contract";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import type { ImagePickerAsset } from "expo-image-picker";
+import { createVideoPlayer } from "expo-video";
+
+/** A video's first frame, upright. */
+export interface VideoPoster {
+  uri: string;
+  width: number;
+  height: number;
+  durationSec: number;
+}
+
+/** Rejects if this device cannot decode the video. */
+export async function makeVideoPoster({ uri, duration }: ImagePickerAsset): Promise<VideoPoster> {
+  const player = createVideoPlayer(null);
+  try {
+    await player.replaceAsync(uri);
+    const side = PHOTO_SIDE.thumbnail;
+    const [frame] = await player.generateThumbnailsAsync(0, { maxWidth: side, maxHeight: side });
+    if (!frame) throw new Error("The video has no picture.");
+    const image = await ImageManipulator.manipulate(frame).renderAsync();
+    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 });
+    return {
+      uri: saved.uri,
+      width: saved.width,
+      height: saved.height,
+      durationSec: Math.round((duration ?? 0) / 1000),
+    };
+  } finally {
+    player.release();
+  }
+}
