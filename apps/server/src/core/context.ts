@@ -18,6 +18,7 @@ import type { PgDatabase } from "drizzle-orm/pg-core";
 import type { Context as HonoContext } from "hono";
 import type { Pool } from "pg";
 import type { Logger } from "pino";
+import type { RedisClientType } from "redis";
 import type { Config } from "./config";
 import type { RateTier } from "./rate-tiers";
 
@@ -30,6 +31,20 @@ export interface Viewer {
   sessionId: SessionId;
 }
 
+/** Who holds a token. */
+export interface Caller {
+  viewer: Viewer;
+  hasProfile: boolean;
+}
+
+export interface Authenticator {
+  /** Throws an "unauthorized" refusal unless the token belongs to a live session. */
+  identify(token: string, kind: "session" | "download"): Promise<Caller>;
+  hasProfile(userId: UserId): Promise<boolean>;
+  /** Notes that these devices are in use, and returns those whose session is live. */
+  touch(deviceIds: DeviceId[]): Promise<DeviceId[]>;
+}
+
 export interface Http {
   /** Adds a JSON route for signed-in callers. `origin` is the server's public address. */
   serve<E extends Endpoint>(
@@ -37,6 +52,16 @@ export interface Http {
     tier: RateTier,
     handle: (request: EndpointRequest<E> & { viewer: Viewer; origin: string }) => Promise<EndpointResponse<E>>,
   ): void;
+  /** Adds a JSON route that needs no session. `tier` is charged to the caller's address. */
+  servePublic<E extends Endpoint>(
+    endpoint: E,
+    tier: RateTier,
+    handle: (request: EndpointRequest<E>, exchange: HonoContext) => Promise<EndpointResponse<E>>,
+  ): void;
+  /** The server's public address, as this request reached it. */
+  originOf(request: HonoContext): string;
+  /** The caller's network address, for limiting those who are not signed in. */
+  addressOf(request: HonoContext): string;
   /** For routes that are not JSON or not signed in. Each limits its own body and adds itself to the OpenAPI document. */
   app: OpenAPIHono;
   /** Who is calling, by the bearer token or, for a download, also by the download cookie. Charges `tier`. */
@@ -70,6 +95,8 @@ export interface Hub {
   /** Moves the connections that are in any of `members`, on every server, ahead of later emits. */
   join(members: Room[], room: Room): void;
   leave(members: Room[], room: Room): void;
+  /** Tells these devices that their session has ended and closes their connections, on every server. */
+  evict(deviceIds: DeviceId[]): void;
 }
 
 /** Notices to every server, this one included. They can be lost. */
@@ -78,6 +105,13 @@ export interface Broker {
     publish(notice: Notice): void;
     subscribe(listener: (notice: Notice) => void): void;
   };
+}
+
+/** Present when several servers share the work. Commands fail at once while it is unreachable. */
+export interface Redis {
+  client: RedisClientType;
+  /** Begin every key with this, so that installations can share one Redis. */
+  prefix: string;
 }
 
 export interface RateLimits {
@@ -96,7 +130,9 @@ export interface FileStore {
   write(key: string, content: Blob | Uint8Array | ReadableStream<Uint8Array>): Promise<void>;
   /** Lazy, so slicing and streaming it hold little in memory. */
   open(key: string): Blob;
+  /** A key that is not there is no error. */
   remove(key: string): Promise<void>;
+  keys(): AsyncIterable<string>;
 }
 
 /** What every feature stands on. */
@@ -110,11 +146,14 @@ export interface Context {
   http: Http;
   hub: Hub;
   broker: Broker;
+  redis: Redis | undefined;
   limits: RateLimits;
   jobs: Jobs;
   files: FileStore;
   log: Logger;
   now(): Date;
+  /** Every address of a host name. */
+  resolveHost(hostname: string): Promise<string[]>;
   /** Runs at shutdown, while the database is still open. */
   onStop(finish: () => void | Promise<void>): void;
 }

@@ -1,0 +1,48 @@
+import { Refusal, type DeviceId } from "@messenger/contract";
+import { and, eq, isNotNull, isNull, sql } from "drizzle-orm";
+import type { Authenticator, Queryable } from "../core/context";
+import { users } from "../people/tables";
+import { digest } from "./secrets";
+import { devices, sessions } from "./tables";
+
+/** A device's last activity is written at most this often, so that reading stays free of writes. */
+const ACTIVITY_PRECISION_MS = 60_000;
+
+export function createAuthenticator(db: Queryable, now: () => Date): Authenticator {
+  const lookUpBy = (column: typeof sessions.tokenHash | typeof sessions.downloadTokenHash) =>
+    db
+      .select({
+        viewer: { userId: devices.userId, deviceId: devices.id, sessionId: sessions.id },
+        username: users.username,
+        lastActiveAt: devices.lastActiveAt,
+      })
+      .from(sessions)
+      .innerJoin(devices, eq(devices.id, sessions.deviceId))
+      .innerJoin(users, eq(users.id, devices.userId))
+      .where(and(eq(column, sql.placeholder("hash")), isNull(users.suspendedAt)))
+      .prepare(`session_by_${column.name}`);
+  const lookUps = { session: lookUpBy(sessions.tokenHash), download: lookUpBy(sessions.downloadTokenHash) };
+
+  async function touch(deviceIds: DeviceId[]): Promise<DeviceId[]> {
+    const live = await db
+      .update(devices)
+      .set({ lastActiveAt: now() })
+      .from(sessions)
+      .where(and(eq(sessions.deviceId, devices.id), sql`${devices.id} = ANY(${sql.param(deviceIds)})`))
+      .returning({ id: devices.id });
+    return live.map(({ id }) => id);
+  }
+
+  return {
+    touch,
+
+    async identify(token, kind) {
+      const [found] = token ? await lookUps[kind].execute({ hash: digest(token) }) : [];
+      if (!found) throw new Refusal("unauthorized", "Sign in to continue.");
+      if (now().getTime() - found.lastActiveAt.getTime() >= ACTIVITY_PRECISION_MS) await touch([found.viewer.deviceId]);
+      return { viewer: found.viewer, hasProfile: found.username !== null };
+    },
+
+    hasProfile: async (userId) => (await db.$count(users, and(eq(users.id, userId), isNotNull(users.username)))) > 0,
+  };
+}

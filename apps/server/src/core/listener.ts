@@ -1,0 +1,83 @@
+import type { OpenAPIHono } from "@hono/zod-openapi";
+import { PLAN_LIMITS, Refusal } from "@messenger/contract";
+import { Server as Engine, type WebSocketData } from "@socket.io/bun-engine";
+import type { Server } from "bun";
+import { readFileSync } from "node:fs";
+import { OperatorError, type Config } from "./config";
+import { errorCode, unavailable } from "./failures";
+import { InFlight } from "./in-flight";
+
+const SOCKET_PATH = "/socket.io/";
+const MAX_EVENT_BYTES = 512 * 1024;
+/** A device that falls this far behind is disconnected, and catches up when it returns. */
+const MAX_UNSENT_BYTES = 4 * 1024 ** 2;
+/** Longer than the longest poll of the bot API. */
+const IDLE_SECONDS = 120;
+
+export function createEngine(): Engine {
+  const engine = new Engine({ path: SOCKET_PATH, maxHttpBufferSize: MAX_EVENT_BYTES });
+  // Socket.IO would keep all this for the life of the connection, and nothing reads it.
+  return engine.on("connection", ({ request }) => Object.assign(request, { url: "", headers: {}, _query: {} }));
+}
+
+function readPem(setting: string, path: string): Buffer {
+  try {
+    return readFileSync(path);
+  } catch (error) {
+    throw new OperatorError(`${setting}: can't read ${path} (${errorCode(error)}).`);
+  }
+}
+
+/** Runs `serve`, and turns a failure to open the port into one line that names `setting`. */
+export function bindPort<Bound>(setting: string, host: string, port: number, serve: () => Bound): Bound {
+  try {
+    return serve();
+  } catch (error) {
+    if (!(error instanceof Error) || error instanceof OperatorError) throw error;
+    const reason = errorCode(error) === "EADDRINUSE" ? `it is in use. Set ${setting} to another port.` : error.message;
+    throw new OperatorError(`Can't listen on ${host}:${port}: ${reason}`);
+  }
+}
+
+export function listen(config: Config, app: OpenAPIHono, engine: Engine) {
+  const inFlight = new InFlight();
+
+  app.get(SOCKET_PATH, (c) => {
+    if (c.req.query("transport") !== "websocket" || c.req.header("Upgrade")?.toLowerCase() !== "websocket") {
+      throw new Refusal("invalid_input", "Connect with the WebSocket transport.");
+    }
+    return engine.handleRequest(c.req.raw, c.env as Server<WebSocketData>);
+  });
+
+  const { host, port, tls } = config;
+  const server = bindPort("PORT", host, port, () =>
+    Bun.serve({
+      hostname: host,
+      port,
+      tls: tls && { cert: readPem("TLS_CERT", tls.certFile), key: readPem("TLS_KEY", tls.keyFile) },
+      development: false,
+      reusePort: false,
+      idleTimeout: IDLE_SECONDS,
+      // Each route has its own, lower limit.
+      maxRequestBodySize: PLAN_LIMITS.premium.fileBytes * 1.01,
+      websocket: { ...engine.handler().websocket, backpressureLimit: MAX_UNSENT_BYTES, closeOnBackpressureLimit: true },
+      async fetch(request, self) {
+        if (inFlight.draining) return Response.json({ error: unavailable() }, { status: 503 });
+        inFlight.begin();
+        try {
+          return await app.fetch(request, self);
+        } finally {
+          inFlight.end();
+        }
+      },
+    }),
+  );
+
+  const reachableHost = ["0.0.0.0", "::"].includes(host) ? "localhost" : server.url.hostname;
+  return {
+    url: `${server.url.protocol}//${reachableHost}:${server.port}`,
+    /** Refuses new requests and waits for those under way. */
+    drain: () => inFlight.drain(),
+    close: () => void server.stop(true),
+  };
+}

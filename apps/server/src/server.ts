@@ -1,0 +1,98 @@
+import { sql } from "drizzle-orm";
+import { lookup } from "node:dns/promises";
+import type { DestinationStream } from "pino";
+import { createAuthenticator } from "./accounts/authenticator";
+import { createBroker } from "./core/broker";
+import { Cluster } from "./core/cluster";
+import type { Config } from "./core/config";
+import type { Context } from "./core/context";
+import { createFileStore } from "./core/file-store";
+import { createHttp } from "./core/http";
+import { SocketHub } from "./core/hub";
+import { JobRunner } from "./core/jobs";
+import { createEngine, listen } from "./core/listener";
+import { createLog } from "./core/log";
+import { createRateLimits } from "./core/rate-limits";
+import { scaleTiers, type RateTiers } from "./core/rate-tiers";
+import { serveWebApp } from "./core/web-app";
+import { openDatabase, scheduleEmbeddedUpkeep } from "./db/database";
+import { registerFeatures } from "./features";
+import { WEB_BUILD_DIR } from "./paths";
+
+/** What the server takes from the world, for whoever embeds it to replace. */
+export interface Surroundings {
+  now?: () => Date;
+  resolveHost?: Context["resolveHost"];
+  logTo?: DestinationStream;
+  rateTiers?: Partial<RateTiers>;
+}
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  runDueJobs(): Promise<void>;
+  /** Finishes what is in flight, then closes everything. */
+  stop(): Promise<void>;
+}
+
+const resolveByDns = async (hostname: string) => (await lookup(hostname, { all: true })).map(({ address }) => address);
+
+export async function startServer(config: Config, surroundings: Surroundings = {}): Promise<RunningServer> {
+  const { now = () => new Date(), resolveHost = resolveByDns, logTo, rateTiers } = surroundings;
+  // Released in reverse order, at shutdown or when a later step fails.
+  await using resources = new AsyncDisposableStack();
+
+  const log = createLog(config, logTo);
+  const { db, pool, epoch } = resources.use(await openDatabase(config));
+  const cluster = config.redisUrl ? resources.use(await Cluster.join(config.redisUrl, epoch, log)) : undefined;
+  const redis = cluster?.redis;
+  const broker = createBroker(log, cluster);
+  const limits = createRateLimits({ ...scaleTiers(config.rateLimitScale), ...rateTiers }, redis);
+  const authenticator = createAuthenticator(db, now);
+  const engine = createEngine();
+  const hub = new SocketHub({ engine, authenticator, broker, cluster, limits, log });
+  const http = createHttp(config, authenticator, limits, log);
+  const jobs = new JobRunner(db, log, now);
+  const files = createFileStore(config);
+  const features = resources.use(new AsyncDisposableStack());
+  const onStop: Context["onStop"] = (finish) => features.defer(finish);
+  const context: Context = {
+    config,
+    db,
+    pool,
+    epoch,
+    http,
+    hub,
+    broker,
+    redis,
+    limits,
+    jobs,
+    files,
+    log,
+    now,
+    resolveHost,
+    onStop,
+  };
+
+  http.app.get("/health", async (c) => {
+    await db.execute(sql`SELECT 1`);
+    return c.json({ status: "ok" });
+  });
+  registerFeatures(context);
+  http.app.notFound(serveWebApp(config.webDir ?? WEB_BUILD_DIR));
+  if (!config.databaseUrl) scheduleEmbeddedUpkeep(jobs, pool);
+
+  const listener = listen(config, http.app, engine);
+  jobs.start();
+  resources.defer(async () => {
+    // Features stop before the requests have drained, because some of those are long polls that they must end.
+    const requests = listener.drain();
+    await Promise.all([hub.stop(), jobs.stop()]);
+    await features.disposeAsync();
+    await requests;
+    listener.close();
+  });
+
+  const running = resources.move();
+  return { url: listener.url, context, runDueJobs: () => jobs.runDue(), stop: () => running.disposeAsync() };
+}
