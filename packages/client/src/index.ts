@@ -4,3 +4,7 @@ export type * from "./interface";
 export type * from "./platform";
 export type * from "./state";
 export * from "./selectors";
+export * from "./lock";
+export { safetyCode } from "./secret/safety-code";
+export { createMessenger } from "./session/messenger";
+export { serverOrigin } from "./session/sign-in";

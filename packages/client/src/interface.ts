@@ -20,6 +20,7 @@ import type {
 } from "@messenger/contract";
 import type { AxiosInstance } from "axios";
 import type { StoreApi } from "zustand/vanilla";
+import type { AppLock } from "./lock";
 import type { KeyValueStore, Platform } from "./platform";
 import type { AccountState, Attention, LocalFile } from "./state";
 
@@ -39,7 +40,10 @@ export interface Draft {
   silent?: boolean;
 }
 
-/** These show at once and go through the outbox. Each resolves once it is stored on the device. */
+/**
+ * These show at once and go through the outbox. Each resolves once it is stored on the device. One that rejects
+ * has changed nothing, so the caller still holds the text.
+ */
 export interface MessageActions {
   send(chatId: ChatId, draft: Draft): Promise<void>;
   retry(clientId: string): void;
@@ -56,6 +60,8 @@ export interface MessageActions {
 export interface ChatActions {
   /** Resolves once the chat is in the store. */
   openWith(userId: UserId): Promise<ChatId>;
+  /** The same for a secret chat. Rejects with "no_secret_key" if they have no device that can take one. */
+  openSecretWith(userId: UserId): Promise<ChatId>;
   /** Catches one chat up, as after creating or joining it. */
   refresh(chatId: ChatId): Promise<void>;
   /** Adds a page to the cache: the newest, unless told where. */
@@ -76,6 +82,8 @@ export interface PeopleActions {
   updateRelation(userId: UserId, change: Partial<Omit<Relation, "userId">>): Promise<void>;
   /** Keeps these profiles loaded and live in the store. */
   watch(userIds: readonly UserId[]): Unsubscribe;
+  /** Resolves once these profiles are in the store, or could not be fetched. */
+  load(userIds: readonly UserId[]): Promise<void>;
 }
 
 /** One signed-in account on this device. */
@@ -88,6 +96,7 @@ export interface Account {
   readonly messages: MessageActions;
   readonly chats: ChatActions;
   readonly people: PeopleActions;
+  readonly lock: AppLock;
   readonly api: Api;
   /** For bodies that are not JSON. It has the address and the token, and rejects like `api`. */
   readonly http: AxiosInstance;
@@ -98,6 +107,8 @@ export interface Account {
   readonly secrets: KeyValueStore;
   request<N extends RequestName>(name: N, payload: RequestInput<N>): Promise<RequestResult<N>>;
   on<N extends ServerEventName>(name: N, listener: (payload: ServerEvents[N]) => void): Unsubscribe;
+  /** Called after each update of the store with the chats that it added, changed or removed. */
+  onChatsChanged(listener: (chatIds: readonly ChatId[]) => void): Unsubscribe;
   /** Tells of a waiting change that the server refused, and that was therefore undone. */
   onRefusal(listener: (refusal: Refusal) => void): Unsubscribe;
   /** Runs before the account is wiped, whether by signing out or because its session was ended. */

@@ -1,3 +1,5 @@
+import type { FileAccess } from "./files/access";
+
 /** Strings by key. A rejected write means that nothing was stored. */
 export interface KeyValueStore {
   get(key: string): Promise<string | null>;
@@ -22,6 +24,7 @@ export interface Platform {
   storage: DeviceStorage;
   /** The session token and private keys. Keys hold only letters, digits, ".", "-" and "_". */
   secrets: KeyValueStore;
+  files: FileAccess;
   clock: Clock;
   randomBytes(length: number): Uint8Array;
   sha256(bytes: Uint8Array): Promise<Uint8Array>;

@@ -1,4 +1,11 @@
-import { canPost, type Message, type Note, type Standing, type UserId } from "@messenger/contract";
+import {
+  canPost,
+  DELETED_ACCOUNT_NAME,
+  type Message,
+  type Note,
+  type Standing,
+  type UserId,
+} from "@messenger/contract";
 import type { AccountState, Chat, MessageStatus } from "./state";
 
 type Profiles = AccountState["profiles"];
@@ -23,7 +30,7 @@ export function canSendTo(chat: Chat, state: Pick<AccountState, "me" | "relation
 /** A person's name, or a stand-in while their profile is not loaded. */
 export function personName(userId: UserId | null, profiles: Profiles): string {
   const profile = userId ? profiles[userId] : undefined;
-  if (profile?.isDeleted) return "Deleted account";
+  if (profile?.isDeleted) return DELETED_ACCOUNT_NAME;
   return profile?.displayName || "Someone";
 }
 

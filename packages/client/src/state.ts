@@ -73,6 +73,8 @@ export interface AccountState {
   caughtUp: boolean;
   /** Null until this device's first catch-up. */
   lastSyncAt: number | null;
+  /** Changes when the server is restored, after which sequence numbers may mean other messages. */
+  epoch: string | null;
   me: Me;
   relations: Readonly<Record<UserId, Relation>>;
   newerSessions: EndpointResponse<typeof syncAccount>["newerSessions"];
