@@ -1,8 +1,29 @@
 import type { ClosedReason, DeviceId } from "@messenger/contract";
+import { and, eq, inArray, isNull } from "drizzle-orm";
+import { ofItsChat } from "../chats/access";
+import { changeInfo } from "../chats/info";
+import { chats, memberships } from "../chats/tables";
+import { transact, type Work } from "../chats/transaction";
+import { devices } from "../accounts/tables";
 import type { Context } from "../core/context";
 
-export async function closeSecretChats(
-  _context: Context,
-  _deviceIds: DeviceId[],
-  _reason: ClosedReason,
-): Promise<void> {}
+/** The caller has locked these devices' rows, so no new chat can bind to them meanwhile. */
+export async function closeChatsOf(work: Work, deviceIds: DeviceId[], closedReason: ClosedReason): Promise<void> {
+  const open = await work.tx
+    .select({ id: chats.id })
+    .from(devices)
+    .innerJoin(memberships, and(eq(memberships.userId, devices.userId), eq(memberships.deviceId, devices.id)))
+    .innerJoin(chats, ofItsChat)
+    .where(and(inArray(devices.id, deviceIds), isNull(chats.closedReason), isNull(chats.deletedAt)))
+    .orderBy(chats.id)
+    .for("no key update", { of: chats });
+  for (const chatId of new Set(open.map(({ id }) => id))) await changeInfo(work, chatId, { closedReason });
+}
+
+/** For devices that are about to go: withdraws their keys and closes their secret chats. */
+export function closeSecretChats(context: Context, deviceIds: DeviceId[], reason: ClosedReason): Promise<void> {
+  return transact(context, async (work) => {
+    await work.tx.update(devices).set({ identityPublicKey: null }).where(inArray(devices.id, deviceIds));
+    await closeChatsOf(work, deviceIds, reason);
+  });
+}

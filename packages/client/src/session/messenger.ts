@@ -118,8 +118,8 @@ export function createMessenger(platform: Platform, options: MessengerOptions = 
         revocations.stop();
         const open = current?.open;
         current = null;
-        session.setState({ status: "loading" }, true);
         await open?.close("stop");
+        session.setState({ status: "loading" }, true);
       }),
   };
 }

@@ -64,9 +64,10 @@ async function ownKeys(storage: DeviceStorage): Promise<string[]> {
 
 export async function wipeAccountStores({ storage, secrets, files }: Platform): Promise<void> {
   const secretKeys = (await readRecord<string[]>(secrets, SECRET_INDEX)) ?? [];
+  const storageKeys = await ownKeys(storage);
   await Promise.all([
     ...secretKeys.map((key) => secrets.remove(key)),
-    ...(await ownKeys(storage)).map((key) => storage.remove(key)),
+    ...storageKeys.map((key) => storage.remove(key)),
     files.wipe(),
   ]);
   await secrets.remove(SECRET_INDEX);
