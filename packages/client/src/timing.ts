@@ -52,6 +52,11 @@ export class Alarm {
     });
   }
 
+  reset(delayMs: number): void {
+    this.cancel();
+    this.set(delayMs);
+  }
+
   cancel(): void {
     this.cancelTimer?.();
     this.cancelTimer = null;

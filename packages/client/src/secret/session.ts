@@ -12,7 +12,7 @@ import {
 import type { Ledger } from "./ledger";
 import type { Vault } from "./vault";
 
-export const UNVERIFIED_TEXT = "This message could not be verified, and may have been tampered with.";
+const UNVERIFIED_TEXT = "This message could not be verified, and may have been tampered with.";
 
 const sameEnd = (a: SecretEnd, b: SecretEnd | undefined) =>
   a.userId === b?.userId && a.deviceId === b.deviceId && a.publicKey === b.publicKey;

@@ -8,7 +8,7 @@ import type { Link } from "../transport/link";
 import type { Sync } from "./sync";
 
 /** A lost last event shows no gap, and this is what finds it in the end. */
-export const COMPARE_EVERY_MS = 120_000;
+const COMPARE_EVERY_MS = 120_000;
 /** Events that were committed together may pass each other, so a gap gets a moment to close by itself. */
 const GAP_GRACE_MS = 150;
 
@@ -20,8 +20,7 @@ export function followServer(link: Link, replica: Replica, sync: Sync, clock: Cl
 
   function compareAll(): void {
     sync.account("all").catch(ignore);
-    periodic.cancel();
-    periodic.set(COMPARE_EVERY_MS * (0.75 + Math.random() / 4));
+    periodic.reset(COMPARE_EVERY_MS * (0.75 + Math.random() / 4));
   }
   const periodic = new Alarm(clock, compareAll);
 

@@ -16,6 +16,8 @@ import { Alarm, backoffMs } from "../timing";
 import { unreachable } from "./errors";
 import { toRefusal } from "./http";
 
+const READY_TIMEOUT_MS = 20_000;
+
 interface LinkOptions {
   serverUrl: string;
   token: string;
@@ -29,7 +31,8 @@ export class Link {
   readonly changes = new Listeners<[ConnectionState]>();
   private readonly socket: Socket;
   private readonly reconnect: Alarm;
-  private failures = 0;
+  private attempts = 0;
+  private hasBeenReady = false;
   private closed = false;
 
   constructor(private readonly options: LinkOptions) {
@@ -44,7 +47,9 @@ export class Link {
     this.reconnect = new Alarm(options.clock, () => this.connect());
 
     this.on("ready", () => {
-      this.failures = 0;
+      this.attempts = 0;
+      this.hasBeenReady = true;
+      this.reconnect.cancel();
       this.enter("online");
     });
     this.on("session:ended", () => options.onUnauthorized());
@@ -61,9 +66,14 @@ export class Link {
 
   /** Abandons any attempt that is under way. */
   connect(): void {
-    if (this.closed || this.socket.connected) return;
-    this.reconnect.cancel();
-    this.socket.disconnect().connect();
+    if (this.closed || this.online) return;
+    const manager = this.socket.disconnect().connect().io;
+    const { engine } = manager;
+    // The library reports nothing when a connection closes before its handshake.
+    engine.once("close", () => manager.engine === engine && !this.hasBeenReady && this.retryLater("offline"));
+    this.hasBeenReady = false;
+    this.attempts++;
+    this.reconnect.reset(READY_TIMEOUT_MS);
   }
 
   /** For when the socket is known to be dead. The system's word is only a hint, so attempts go on. */
@@ -102,7 +112,7 @@ export class Link {
 
   private retryLater(state: ConnectionState): void {
     this.enter(state);
-    if (!this.closed) this.reconnect.set(backoffMs(this.failures++));
+    if (!this.closed) this.reconnect.reset(backoffMs(this.attempts));
   }
 
   private enter(state: ConnectionState): void {
