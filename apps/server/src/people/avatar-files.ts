@@ -9,6 +9,8 @@ const SIDES = { large: 640, small: 160 } as const;
 /** Long enough for any upload that is under way to be put to use. */
 const UNCLAIMED_MS = 10 * 60_000;
 
+export const AVATAR_MIME = "image/webp";
+
 export const avatarFile = (key: string, size: keyof typeof SIDES): string => `avatars/${key}-${size}`;
 
 /** Stores both sizes, upright and without metadata, and returns their key. */

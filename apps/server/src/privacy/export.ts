@@ -102,6 +102,8 @@ export function serveExport(context: Context): void {
     method: "get",
     path: EXPORT_PATH,
     summary: "Download my profile, settings, contacts and messages",
+    tags: ["me"],
+    security: [{ session: [] }],
     responses: { 200: { description: "One JSON file, streamed" } },
   });
   app.get(EXPORT_PATH, async (request) => {

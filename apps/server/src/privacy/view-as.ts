@@ -1,27 +1,9 @@
 import { userIdSchema, viewAs } from "@messenger/contract";
-import { and, eq, inArray, sql } from "drizzle-orm";
-import { chats, memberships } from "../chats/tables";
-import type { Context, Queryable } from "../core/context";
+import { alreadyTalking } from "../chats/direct";
+import type { Context } from "../core/context";
 import { loadSubjects, presentProfile } from "../people/profiles";
 import type { Topic } from "./access";
-import { askGateAbout, type Pair } from "./gate";
-
-/** Whether the subject has a private chat with the viewer, and has accepted it. */
-async function alreadyTalking(db: Queryable, { subjectId, viewerId }: Pair): Promise<boolean> {
-  const [low, high] = [subjectId, viewerId].sort();
-  const found = await db
-    .select({ id: chats.id })
-    .from(chats)
-    .innerJoin(memberships, and(eq(memberships.chatId, chats.id), eq(memberships.userId, subjectId)))
-    .where(
-      and(
-        inArray(chats.type, ["private", "bot"]),
-        sql`least(${chats.ownerId}, ${chats.peerId}) = ${low} and greatest(${chats.ownerId}, ${chats.peerId}) = ${high}`,
-        eq(memberships.state, "active"),
-      ),
-    );
-  return found.length > 0;
-}
+import { askGateAbout } from "./gate";
 
 export function serveViewAs({ db, http }: Context): void {
   http.serve(viewAs, "read", async ({ viewer, query }) => {
@@ -43,7 +25,7 @@ export function serveViewAs({ db, http }: Context): void {
         forwardLink: explain("forwardLink"),
         search: explain("search"),
       },
-      messages: access.explainMessage(await alreadyTalking(db, pair)),
+      messages: access.explainMessage(await alreadyTalking(db, pair.subjectId, pair.viewerId)),
     };
   });
 }

@@ -1,0 +1,37 @@
+import { notFound, Refusal, updateRelation, type Relation, type UserId } from "@messenger/contract";
+import { eq } from "drizzle-orm";
+import { beginBlockChange } from "../chats/blocks";
+import { transact } from "../chats/transaction";
+import type { Context } from "../core/context";
+import { announceProfiles } from "./changes";
+import { announceRevision, raiseRevision } from "./revision";
+import { relations, users } from "./tables";
+
+function changeRelation(context: Context, ownerId: UserId, otherId: UserId, change: Partial<Omit<Relation, "userId">>) {
+  if (otherId === ownerId) throw new Refusal("invalid_input", "You cannot add or block yourself.");
+  return transact(context, async ({ tx, afterCommit }): Promise<Relation> => {
+    const [other] = await tx.select({ id: users.id }).from(users).where(eq(users.id, otherId));
+    if (!other) throw notFound("User");
+    const rev = await (change.isBlocked === undefined
+      ? raiseRevision(tx, ownerId)
+      : beginBlockChange(tx, ownerId, otherId, change.isBlocked));
+    const [saved] = await tx
+      .insert(relations)
+      .values({ ownerId, otherId, ...change, rev })
+      .onConflictDoUpdate({ target: [relations.ownerId, relations.otherId], set: { ...change, rev } })
+      .returning({ userId: relations.otherId, isContact: relations.isContact, isBlocked: relations.isBlocked });
+    if (!saved) throw notFound("User");
+    afterCommit(() => {
+      announceRevision(context.hub, ownerId, rev);
+      // A block changes what each sees of the other.
+      announceProfiles(context, [ownerId, otherId]);
+    });
+    return saved;
+  });
+}
+
+export function serveRelations(context: Context): void {
+  context.http.serve(updateRelation, "write", ({ viewer, params, body }) =>
+    changeRelation(context, viewer.userId, params.userId, body),
+  );
+}
