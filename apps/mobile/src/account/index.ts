@@ -1,0 +1,3 @@
+export { remoteSource } from "../platform/remote-source";
+export { useAccount, useAccountState, useChat, useProfile, useWatchProfiles } from "./context";
+export { endpointKey, useAction, useApiQuery } from "./queries";

@@ -1,0 +1,2 @@
+export { useParams, useStack } from "./hooks";
+export { navigate, showChat } from "./navigate";

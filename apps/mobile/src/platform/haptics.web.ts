@@ -1,0 +1,3 @@
+import type * as phone from "./haptics";
+
+export const haptic: typeof phone.haptic = () => {};

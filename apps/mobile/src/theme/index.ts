@@ -1,0 +1,3 @@
+export type { ColorName, Colors } from "./colors";
+export * from "./metrics";
+export { themedStyles, useTheme } from "./theme";

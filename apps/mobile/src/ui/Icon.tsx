@@ -1,0 +1,23 @@
+import type { LucideIcon } from "lucide-react-native";
+import { View } from "react-native";
+import { useTheme, type ColorName } from "../theme";
+
+/** Import each by its own path, `lucide-react-native/icons/bell`: the package's root holds them all. */
+export type IconShape = LucideIcon;
+
+interface IconProps {
+  icon: IconShape;
+  size?: number;
+  color?: ColorName;
+  /** For an icon that says something which no text beside it does. */
+  label?: string;
+}
+
+export function Icon({ icon: Shape, size = 20, color = "muted", label }: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <View {...(label ? { accessible: true, role: "img", "aria-label": label } : { "aria-hidden": true })}>
+      <Shape size={size} color={colors[color]} />
+    </View>
+  );
+}

@@ -1,0 +1,153 @@
+import Check from "lucide-react-native/icons/check";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { Switch } from "react-native-paper";
+import { space, themedStyles } from "../theme";
+import { Icon, type IconShape } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface RowContent {
+  label: string;
+  description?: string;
+  icon?: IconShape;
+  /** In place of the icon, such as an avatar. */
+  leading?: ReactNode;
+  tone?: "accent" | "danger";
+}
+
+function Content({ label, description, icon, leading, tone }: RowContent) {
+  const styles = useStyles();
+  return (
+    <>
+      {leading ?? (icon && <Icon icon={icon} color={tone ?? "muted"} />)}
+      <View style={styles.texts}>
+        <Text color={tone ?? "text"} numberOfLines={leading ? 1 : undefined} style={styles.start}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="preview" color="muted" style={styles.start}>
+            {description}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+interface RowProps extends RowContent {
+  /** The current setting, at the trailing edge. */
+  value?: string;
+  /** Decoration at the trailing edge, in place of the chevron. */
+  trailing?: ReactNode;
+  /** A control of its own, beside the row. */
+  action?: ReactNode;
+  onPress?: () => void;
+  /** By default a row that can be pressed has one, unless it has a tone. */
+  chevron?: boolean;
+  disabled?: boolean;
+}
+
+export function Row({ value, trailing, action, onPress, chevron, disabled, ...content }: RowProps) {
+  const styles = useStyles();
+  const body = (
+    <>
+      <Content {...content} />
+      {value ? (
+        <Text variant="note" color="muted" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing ?? ((chevron ?? (onPress && !content.tone && !action)) && <Icon icon={ChevronRight} size={18} />)}
+    </>
+  );
+  return (
+    <View style={[styles.line, Boolean(action) && styles.withAction]}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} disabled={disabled} style={styles.row}>
+          {body}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{body}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+interface SwitchRowProps extends RowContent {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.line, styles.withSwitch]}>
+      {/* The whole row toggles, while the switch alone takes the focus. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={[styles.row, disabled && styles.disabled]}
+      >
+        <Content {...content} />
+      </Pressable>
+      <Switch aria-label={content.label} value={value} onValueChange={onChange} disabled={disabled} />
+    </View>
+  );
+}
+
+interface ChoiceRowProps extends RowContent {
+  selected: boolean;
+  onPress: () => void;
+  /** A checkbox, where several can be chosen. Otherwise a radio button. */
+  multiple?: boolean;
+  disabled?: boolean;
+}
+
+export function ChoiceRow({ selected, onPress, multiple, disabled, ...content }: ChoiceRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <Touchable
+        role={multiple ? "checkbox" : "radio"}
+        aria-checked={selected}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={styles.row}
+      >
+        <Content {...content} />
+        <View style={[styles.mark, multiple && styles.box, multiple && selected && styles.ticked]}>
+          {selected && <Icon icon={Check} size={multiple ? 16 : 18} color={multiple ? "onAccent" : "accent"} />}
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  line: { flexDirection: "row", alignItems: "center" },
+  withAction: { paddingEnd: space.xs },
+  withSwitch: { paddingEnd: space.lg },
+  row: {
+    flex: 1,
+    minHeight: 50,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  // A name in a right-to-left script still lines up with its neighbours.
+  start: { textAlign: "left" },
+  value: { maxWidth: "45%", textAlign: "right" },
+  disabled: { opacity: 0.55 },
+  mark: { width: 22, height: 22, alignItems: "center", justifyContent: "center" },
+  box: { borderWidth: 1.5, borderRadius: 6, borderColor: colors.muted },
+  ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));
