@@ -1,0 +1,106 @@
+import { canSendTo, chatTitle, describeMessage, type AccountState } from "@messenger/client";
+import { foldText, isDirect, LIMITS, type ChatId } from "@messenger/contract";
+import { useState } from "react";
+import { useAccount, useAccountState, useAction, useChat } from "../../account";
+import { useParams, useStack } from "../../navigation";
+import {
+  Button,
+  ChatAvatar,
+  ChoiceRow,
+  EmptyState,
+  formatCount,
+  formatMemberCount,
+  List,
+  Screen,
+  SearchField,
+  showToast,
+} from "../../ui";
+
+function forwardTargets(state: AccountState, query: string): ChatId[] {
+  const wanted = foldText(query.trim());
+  return state.chatOrder.filter((chatId) => {
+    const chat = state.chats[chatId];
+    if (!chat || chat.info.type === "secret" || !canSendTo(chat, state)) return false;
+    return !wanted || foldText(chatTitle(chat, state.profiles)).includes(wanted);
+  });
+}
+
+export function ForwardScreen() {
+  const params = useParams<"Forward">();
+  const source = { chatId: params.chatId, seq: Number(params.seq) };
+  const stack = useStack();
+  const { messages } = useAccount();
+  const [query, setQuery] = useState("");
+  const [chosen, setChosen] = useState<ChatId[]>([]);
+  const chatIds = useAccountState((state) => forwardTargets(state, query));
+  const preview = useAccountState(({ chats, profiles }) => {
+    const message = chats[source.chatId]?.messages[source.seq];
+    return message && describeMessage(message, profiles);
+  });
+
+  const forward = useAction(() => messages.forward(source, chosen), {
+    onSuccess() {
+      showToast(`Forwarding to ${formatCount(chosen.length, "chat")}`);
+      stack.goBack();
+    },
+  });
+
+  function toggle(chatId: ChatId) {
+    if (chosen.includes(chatId)) setChosen(chosen.filter((other) => other !== chatId));
+    else if (chosen.length < LIMITS.forwardTargets) setChosen([...chosen, chatId]);
+    else showToast(`You can forward to ${LIMITS.forwardTargets} chats at a time.`);
+  }
+
+  return (
+    <Screen
+      title="Forward"
+      subtitle={preview}
+      scroll={false}
+      footer={
+        <Button
+          label={chosen.length > 0 ? `Forward to ${formatCount(chosen.length, "chat")}` : "Choose chats"}
+          disabled={chosen.length === 0}
+          busy={forward.isPending}
+          onPress={forward.mutate}
+        />
+      }
+    >
+      <SearchField label="Find a chat" value={query} onChangeText={setQuery} />
+      <List
+        data={chatIds}
+        extraData={chosen}
+        keyExtractor={(chatId) => chatId}
+        renderItem={({ item }) => <TargetRow chatId={item} selected={chosen.includes(item)} onPress={toggle} />}
+        empty={
+          query ? (
+            <EmptyState title="Nothing found" />
+          ) : (
+            <EmptyState title="No chats to forward to" hint="Start a chat first." />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+interface TargetRowProps {
+  chatId: ChatId;
+  selected: boolean;
+  onPress: (chatId: ChatId) => void;
+}
+
+function TargetRow({ chatId, selected, onPress }: TargetRowProps) {
+  const chat = useChat(chatId);
+  const title = useAccountState(({ profiles }) => (chat ? chatTitle(chat, profiles) : ""));
+  if (!chat) return null;
+  return (
+    <ChoiceRow
+      multiple
+      label={title}
+      description={isDirect(chat.info.type) ? undefined : formatMemberCount(chat.info)}
+      leading={<ChatAvatar chat={chat} />}
+      selected={selected}
+      onPress={() => onPress(chatId)}
+    />
+  );
+}

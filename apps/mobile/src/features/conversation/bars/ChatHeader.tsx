@@ -1,0 +1,47 @@
+import { chatTitle, personName, type AccountState, type Chat } from "@messenger/client";
+import { isDirect } from "@messenger/contract";
+import Lock from "lucide-react-native/icons/lock";
+import { useWatchProfiles } from "../../../account";
+import { useStack } from "../../../navigation";
+import { ChatAvatar, formatMemberCount, formatPresence, Icon } from "../../../ui";
+import { Header } from "../../../ui/Header";
+import { useChatState, useConversation } from "../context";
+
+function describeActivity({ info, peerId }: Chat, { typing, profiles }: AccountState): string | undefined {
+  const [first, ...others] = typing[info.id] ?? [];
+  if (isDirect(info.type)) {
+    const peer = peerId && profiles[peerId];
+    return first ? "typing…" : peer ? formatPresence(peer) : undefined;
+  }
+  if (!first) return formatMemberCount(info);
+  return others.length === 0 ? `${personName(first, profiles)} is typing…` : `${others.length + 1} people are typing…`;
+}
+
+export function ChatHeader() {
+  const stack = useStack();
+  const { chatId } = useConversation();
+  const { info, peerId, title, subtitle, typist } = useChatState((chat, state) => ({
+    info: chat.info,
+    peerId: chat.peerId,
+    title: chatTitle(chat, state.profiles),
+    subtitle: describeActivity(chat, state),
+    typist: state.typing[chatId]?.[0],
+  }));
+  useWatchProfiles(typist ? [typist] : []);
+
+  function openDetails() {
+    if (info.type === "secret") stack.navigate("SafetyCode", { chatId });
+    else if (peerId) stack.navigate("Profile", { userId: peerId });
+    else stack.navigate("GroupInfo", { chatId });
+  }
+
+  return (
+    <Header
+      title={title}
+      subtitle={subtitle}
+      leading={<ChatAvatar chat={{ info, peerId }} size={36} />}
+      titleIcon={info.type === "secret" && <Icon icon={Lock} size={14} color="success" label="Secret chat" />}
+      onPressTitle={openDetails}
+    />
+  );
+}

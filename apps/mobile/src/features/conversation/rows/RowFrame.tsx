@@ -1,0 +1,154 @@
+import type { UserId } from "@messenger/contract";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import { useState, type ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { useWatchProfiles } from "../../../account";
+import { navigate } from "../../../navigation";
+import { radius, size, space, themedStyles } from "../../../theme";
+import { Avatar, formatTime, Icon, Text, Touchable } from "../../../ui";
+import { useChatState } from "../context";
+import { authorOf } from "./author";
+
+const AVATAR_SIZE = 36;
+const AVATAR_GAP = 10;
+
+interface RowFrameProps {
+  id: string;
+  senderId: UserId | null;
+  createdAt: number;
+  startsGroup: boolean;
+  tinted?: boolean;
+  /** At the trailing edge, level with the last line. */
+  mark?: ReactNode;
+  onPress?: () => void;
+  onMenu: () => void;
+  children: ReactNode;
+}
+
+/** The flat row that every message sits in: the author's picture, name and time, unless it follows their last one. */
+export function RowFrame({
+  id,
+  senderId,
+  createdAt,
+  startsGroup,
+  tinted,
+  mark,
+  onPress,
+  onMenu,
+  children,
+}: RowFrameProps) {
+  const styles = useStyles();
+  const [hovered, setHovered] = useState(false);
+  const [focused, setFocused] = useState(false);
+  const showsMenuButton = hovered || focused;
+  return (
+    <Touchable
+      id={id}
+      role="article"
+      // Its links, reactions and buttons are reached one by one, and the menu through its own button.
+      accessible={false}
+      tabIndex={-1}
+      aria-current={tinted || undefined}
+      onPress={onPress}
+      onMenu={onMenu}
+      onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === "mouse")}
+      onPointerLeave={() => setHovered(false)}
+      style={[styles.row, startsGroup && styles.first, showsMenuButton && styles.hovered, tinted && styles.tinted]}
+    >
+      {startsGroup && <Byline senderId={senderId} createdAt={createdAt} />}
+      <View style={styles.line}>
+        <View style={styles.content}>{children}</View>
+        {mark}
+      </View>
+      <Pressable
+        role="button"
+        aria-label="Message actions"
+        onPress={onMenu}
+        onAccessibilityTap={onMenu}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.menuButton, !showsMenuButton && styles.untouchable]}
+      >
+        {showsMenuButton && (
+          <View style={styles.menuFace}>
+            <Icon icon={Ellipsis} size={16} color="secondary" />
+          </View>
+        )}
+      </Pressable>
+    </Touchable>
+  );
+}
+
+function Byline({ senderId, createdAt }: Pick<RowFrameProps, "senderId" | "createdAt">) {
+  const styles = useStyles();
+  const { name, avatarUrl, personId } = useChatState((chat, state) => authorOf(chat, state, senderId));
+  const isChannel = useChatState(({ info }) => info.type === "channel");
+  useWatchProfiles(personId ? [personId] : []);
+  const avatar = <Avatar name={name} path={avatarUrl} size={AVATAR_SIZE} icon={isChannel ? Megaphone : undefined} />;
+  return (
+    <View style={styles.byline}>
+      <Text variant="message" weight="700" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="caption" color="muted">
+        {formatTime(createdAt)}
+      </Text>
+      {personId ? (
+        <Touchable
+          aria-label={`${name}'s profile`}
+          feedback="dim"
+          onPress={() => navigate("Profile", { userId: personId })}
+          style={styles.avatar}
+        >
+          {avatar}
+        </Touchable>
+      ) : (
+        <View style={styles.avatar}>{avatar}</View>
+      )}
+    </View>
+  );
+}
+
+const AVATAR_MARGIN = (size.target - AVATAR_SIZE) / 2;
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    paddingStart: space.lg + AVATAR_SIZE + AVATAR_GAP,
+    paddingEnd: space.lg,
+    paddingVertical: space.xxs,
+    cursor: "auto",
+    outlineWidth: 0,
+  },
+  first: { marginTop: space.xs + space.xxs, paddingTop: space.xs },
+  hovered: { backgroundColor: colors.card },
+  tinted: { backgroundColor: colors.selected },
+  byline: { flexDirection: "row", alignItems: "baseline", gap: space.sm },
+  name: { flexShrink: 1 },
+  avatar: {
+    position: "absolute",
+    top: space.xxs - AVATAR_MARGIN,
+    start: -(AVATAR_SIZE + AVATAR_GAP + AVATAR_MARGIN),
+    padding: AVATAR_MARGIN,
+  },
+  line: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
+  content: { flex: 1 },
+  menuButton: {
+    position: "absolute",
+    top: -AVATAR_GAP,
+    end: space.xxxl,
+    width: size.target,
+    height: size.target,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  untouchable: { pointerEvents: "none" },
+  menuFace: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderWidth: 1,
+    borderRadius: radius.field,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+}));
