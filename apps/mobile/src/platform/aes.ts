@@ -1,4 +1,5 @@
 import type { AesGcm } from "@messenger/client";
+import { CHUNK_TAG_BYTES } from "@messenger/contract";
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
 
 export const nativeAes: AesGcm = {
@@ -7,7 +8,7 @@ export const nativeAes: AesGcm = {
     return new Uint8Array(await sealed.ciphertext({ includeTag: true }));
   },
   async decrypt(key, nonce, encrypted) {
-    const sealed = AESSealedData.fromParts(nonce, encrypted);
+    const sealed = AESSealedData.fromParts(nonce, encrypted, CHUNK_TAG_BYTES);
     return new Uint8Array(await aesDecryptAsync(sealed, await AESEncryptionKey.import(key)));
   },
 };

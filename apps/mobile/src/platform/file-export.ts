@@ -25,6 +25,15 @@ async function onDevice(...[{ uri, headers }, { name, sizeBytes }, transfer]: Pa
   });
 }
 
+/** iOS refuses to copy onto a name that is taken. */
+function giveFreeName(file: File, folder: Directory): void {
+  const taken = new Set(folder.list().map(({ name }) => name));
+  const stem = file.name.slice(0, file.name.length - file.extension.length);
+  let name = file.name;
+  for (let copy = 2; taken.has(name); copy++) name = `${stem} (${copy})${file.extension}`;
+  if (name !== file.name) file.rename(name);
+}
+
 export const fileExports: FileExport[] = [
   {
     label: "Save",
@@ -33,6 +42,7 @@ export const fileExports: FileExport[] = [
       const folder = await Directory.pickDirectoryAsync().catch(() => null);
       if (!folder) return false;
       const file = await onDevice(source, label, transfer);
+      giveFreeName(file, folder);
       await file.copy(folder);
       return true;
     },

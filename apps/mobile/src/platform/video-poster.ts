@@ -17,7 +17,7 @@ export async function makeVideoPoster({ uri, duration }: ImagePickerAsset): Prom
   try {
     await player.replaceAsync(uri);
     const side = PHOTO_SIDE.thumbnail;
-    const [frame] = await player.generateThumbnailsAsync(0, { maxWidth: side, maxHeight: side });
+    const [frame] = await player.generateThumbnailsAsync([0], { maxWidth: side, maxHeight: side });
     if (!frame) throw new Error("The video has no picture.");
     const image = await ImageManipulator.manipulate(frame).renderAsync();
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 });

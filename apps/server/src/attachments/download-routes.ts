@@ -6,6 +6,7 @@ import type { Context, Viewer } from "../core/context";
 import { findVisibleMessage } from "../messages/visibility";
 import { THUMBNAIL_MIME } from "./images";
 import { openRange, readWhole, SEGMENT_BYTES, type StoredFile, storedLength } from "./segments";
+import { noteSpent } from "./spent-buffers";
 
 const GUARD_HEADERS = {
   "Content-Security-Policy": "sandbox; default-src 'none'",
@@ -53,7 +54,12 @@ function requestedRange({ req }: HonoContext, size: number, etag: string) {
 }
 
 async function* inOrder(pieces: Blob[]) {
-  for (const piece of pieces) yield* piece.stream();
+  for (const piece of pieces) {
+    for await (const chunk of piece.stream()) {
+      yield chunk;
+      noteSpent(chunk.length);
+    }
+  }
 }
 
 async function answer(context: Context, request: HonoContext, { file, name, mime, etag }: Download): Promise<Response> {
@@ -74,6 +80,7 @@ async function answer(context: Context, request: HonoContext, { file, name, mime
   headers.set("Content-Disposition", contentDisposition(name || undefined));
 
   const pieces = await openRange(context, file, start, end + 1);
+  if (length <= SEGMENT_BYTES) noteSpent(length);
   // Bun sends a stream without its length, which players want from their first small requests.
   const body = length <= SEGMENT_BYTES ? await readWhole(pieces) : inOrder(pieces);
   return new Response(body, { status: range === "whole" ? 200 : 206, headers });

@@ -17,11 +17,13 @@ import {
 } from "@messenger/contract";
 import { eq } from "drizzle-orm";
 import type { Context } from "../core/context";
+import { parseInput } from "../core/failures";
 import type { AttachmentFacts } from "../messages/tables";
 import { entitlement } from "../premium/entitlement";
 import { renderPhoto, renderThumbnail } from "./images";
 import { dropUploads } from "./release";
 import { addSegment, openRange, readWhole, removeSegments, SEGMENT_BYTES, segmentsOf, storedLength } from "./segments";
+import { noteSpent } from "./spent-buffers";
 import { attachments, uploads } from "./tables";
 
 const OPAQUE: UploadFields = { kind: "file", filename: "", filetype: UNKNOWN_MIME, encrypted: true };
@@ -31,18 +33,10 @@ export type PendingUpload = typeof uploads.$inferSelect;
 type NewUpload = Pick<PendingUpload, "id" | "ownerId" | "sizeBytes">;
 type Description = { kind: AttachmentKind; facts: AttachmentFacts };
 
-function readFields(declared: unknown): UploadFields {
-  const { data, error } = uploadFieldsSchema.safeParse(declared);
-  if (data) return data.encrypted ? OPAQUE : data;
-  throw new Refusal(
-    "invalid_input",
-    error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`).join("; "),
-  );
-}
-
 /** Refuses what is too large before any byte of it is taken. */
 export async function beginUpload(context: Context, upload: NewUpload, declared: unknown): Promise<PendingUpload> {
-  const fields = readFields(declared);
+  const given = parseInput(uploadFieldsSchema, declared);
+  const fields = given.encrypted ? OPAQUE : given;
   const { fileBytes } = await entitlement(context.db, upload.ownerId, context.now());
   if (upload.sizeBytes > (fields.encrypted ? encryptedSize(fileBytes) : fileBytes)) throw fileTooLarge(fileBytes);
   if (fields.kind === "photo" && upload.sizeBytes > UPLOAD_LIMITS.photoBytes) {
@@ -73,6 +67,7 @@ export async function appendToUpload(
       throw new Refusal("conflict", "Another request has written this part of the upload.");
     }
     offset += bytes.length;
+    noteSpent(bytes.length);
   }
 
   try {

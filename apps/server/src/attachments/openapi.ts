@@ -64,5 +64,7 @@ const ROUTES: RouteConfig[] = [
 ];
 
 export function documentAttachments(app: OpenAPIHono): void {
-  for (const route of ROUTES) app.openAPIRegistry.registerPath(route);
+  for (const route of ROUTES) {
+    app.openAPIRegistry.registerPath({ ...route, tags: ["attachments"], security: [{ session: [] }] });
+  }
 }

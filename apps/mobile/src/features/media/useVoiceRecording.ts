@@ -42,7 +42,7 @@ async function asVoiceFile(uri: string, durationMs: number): Promise<LocalFile> 
   return { kind: "voice", uri, name: `Voice message.${EXTENSIONS[mime] ?? "m4a"}`, mime, sizeBytes, durationSec };
 }
 
-/** Records until told to send or cancel, or until the limit, at which it sends. Leaving the screen cancels. */
+/** Records, up to the limit, until told to send or cancel. Leaving the screen cancels. */
 export function useVoiceRecording(onRecorded: (file: LocalFile) => void) {
   const recorder = useAudioRecorder(OPTIONS);
   /** Null unless it is recording. */
@@ -94,9 +94,11 @@ export function useVoiceRecording(onRecorded: (file: LocalFile) => void) {
   }
 
   const tick = useEffectEvent(() => {
-    const { durationMillis } = recorder.getStatus();
-    if (durationMillis >= LIMITS.voiceDurationMs) void stop("send");
-    else if (phase.current === "recording") setElapsedMs(durationMillis);
+    if (phase.current !== "recording") return;
+    const { durationMillis, isRecording } = recorder.getStatus();
+    setElapsedMs(durationMillis);
+    // It waits rather than sends, because a forgotten recording must not reach anyone.
+    if (isRecording && durationMillis >= LIMITS.voiceDurationMs) recorder.pause();
   });
   const recording = elapsedMs !== null;
   useEffect(() => {
