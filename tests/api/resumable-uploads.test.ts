@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from "bun:test";
 import { randomBytes } from "node:crypto";
-import { rm } from "node:fs/promises";
+import { readdir, rm } from "node:fs/promises";
 import { connect } from "node:net";
 import { join } from "node:path";
 import {
@@ -14,6 +14,7 @@ import {
 import {
   encryptedSize,
   FILE_CHUNK_BYTES,
+  openChat,
   PLAN_LIMITS,
   publishDeviceKey,
   startSecretChat,
@@ -23,6 +24,7 @@ import axios from "axios";
 import { eq } from "drizzle-orm";
 import { users } from "../../apps/server/src/people/tables";
 import { postFile, sendAttachment, storedKeys } from "../support/attachments";
+import { startDevice } from "../support/device";
 import { folderFileAccess } from "../support/files";
 import { examine, phonePhoto } from "../support/pictures";
 import { eventually, type TestUser, useTestServer } from "../support/server";
@@ -192,6 +194,35 @@ test("cancelling frees an upload, but not one that a message uses", async () => 
   const { attachment } = await sendAttachment(ann, bob, ticket.attachmentId);
   await cancelUpload(httpOf(ann), ticket);
   expect(await (await bob.fetch(attachment.url)).text()).toBe("sent");
+});
+
+test("a failed upload keeps its file for a retry, and a cancelled one leaves nothing on either side", async () => {
+  const { chatId } = await ann.api(openChat, { body: { userId: bob.id } });
+  await using device = await startDevice(await server.signInAgain(ann));
+  const { messages } = device.account;
+  const kept = () => readdir(device.filesFolder);
+
+  async function failHalfway() {
+    device.link.intercept = async (request, forward) =>
+      Number(request.headers.get("upload-offset")) > 0
+        ? Response.json({ error: { code: "forbidden", message: "Refused." } }, { status: 403 })
+        : forward();
+    await messages.send(chatId, { text: "The report", file: await localFile(CONTENT) });
+    await eventually(() => device.chat(chatId)?.pending[0]?.status === "failed");
+    device.link.intercept = (_request, forward) => forward();
+    expect(await kept()).toHaveLength(1);
+    return device.chat(chatId).pending[0].clientId;
+  }
+
+  messages.retry(await failHalfway());
+  await eventually(async () => (await kept()).length === 0);
+  const { text, attachment } = device.chat(chatId).lastMessage!;
+  expect(text).toBe("The report");
+  expect(CONTENT.equals(await (await bob.fetch(attachment!.url)).bytes())).toBe(true);
+
+  const before = await storedKeys(server);
+  messages.discard(await failHalfway());
+  await eventually(async () => expect([await kept(), await storedKeys(server)]).toEqual([[], before]));
 });
 
 test("a secret file resumes, is stored unreadable, and opens chunk by chunk with its thumbnail", async () => {

@@ -24,8 +24,8 @@ test("a long name is shortened to what a file system takes, and keeps its extens
   expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255);
 });
 
-test("any name becomes one short path part", () => {
-  fc.assert(
+test("any name becomes one short path part", async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: "binary", maxLength: 400, size: "max" }), (given) => {
       const name = cleanFileName(given);
       expect(name).toMatch(/^[^/\\\p{Cc}\u202a-\u202e]+$/u);

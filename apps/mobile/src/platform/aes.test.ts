@@ -2,7 +2,7 @@ import { webCryptoAes } from "@messenger/client";
 import { nativeAes } from "./aes";
 
 // Stands in for the native module alone, so the package's own handling of arguments runs.
-jest.mock("expo-crypto/build/aes/ExpoCryptoAES", () => {
+jest.mock("../../../../node_modules/expo-crypto/build/aes/ExpoCryptoAES", () => {
   const { createCipheriv, createDecipheriv } = jest.requireActual("node:crypto");
   class EncryptionKey {
     static import = async (bytes: Uint8Array) => bytes;

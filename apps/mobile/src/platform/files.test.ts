@@ -85,5 +85,5 @@ test("signing out wipes kept files, decrypted copies, the pickers' copies and ca
   await fileAccess.wipe();
 
   expect([kept, decrypted, unsent].map(({ uri }) => new File(uri).exists)).toEqual([false, false, false]);
-  expect(Image.clearDiskCache).toHaveBeenCalled();
+  expect(jest.mocked(Image).clearDiskCache.mock.calls).toHaveLength(1);
 });

@@ -7,7 +7,7 @@ import { nativeAes } from "./aes";
 /** An address that views and players can load, good until it is released. */
 export interface OpenFile {
   uri: string;
-  release(): void;
+  release: () => void;
 }
 
 export interface FileLabel {

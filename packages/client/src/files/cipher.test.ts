@@ -20,7 +20,14 @@ test("the format stays as devices already store it", () => {
 });
 
 test.each([
-  ["altered", () => cipher.decrypt(1, encrypted.with(0, encrypted[0]! ^ 1))],
+  [
+    "altered",
+    () =>
+      cipher.decrypt(
+        1,
+        encrypted.map((byte, index) => (index === 0 ? ~byte : byte)),
+      ),
+  ],
   ["moved", () => cipher.decrypt(0, encrypted)],
   ["made the last", () => chunkCipher(webCryptoAes, KEY, "file", 2 * FILE_CHUNK_BYTES).decrypt(1, encrypted)],
   ["passed off as a thumbnail", () => chunkCipher(webCryptoAes, KEY, "thumbnail", THREE_CHUNKS).decrypt(1, encrypted)],

@@ -67,7 +67,7 @@ export async function uploadFile(
   // The server makes an ordinary photo's thumbnail itself.
   const thumbUri = secret || file.kind === "video" ? file.thumbUri : undefined;
 
-  const call = (request: AxiosRequestConfig) =>
+  const call = (request: Omit<AxiosRequestConfig, "headers"> & { headers?: Record<string, string | number> }) =>
     http.request({ timeout: CHUNK_TIMEOUT_MS, ...request, headers: { ...TUS_HEADERS, ...request.headers }, signal });
 
   async function create(): Promise<UploadTicket> {

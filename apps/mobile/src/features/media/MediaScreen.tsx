@@ -50,8 +50,7 @@ function Missing({ message }: { message: MessageRef }) {
 
 /** It draws from the store, so the picture goes as soon as its message is deleted. */
 export function MediaScreen() {
-  const params = useParams<"Media">();
-  const ref = { chatId: params.chatId, seq: Number(params.seq) };
+  const ref = useParams<"Media">();
   const message = useAccountState(({ chats }) => chats[ref.chatId]?.messages[ref.seq]);
   const file = message && fileOf(message);
   return file?.kind === "photo" || file?.kind === "video" ? <Viewer file={file} /> : <Missing message={ref} />;

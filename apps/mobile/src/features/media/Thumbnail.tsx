@@ -20,5 +20,5 @@ export function Thumbnail({ file }: { file: MediaFile }) {
   const [failedAttempt, setFailedAttempt] = useState<string>();
   const attempt = `${identify(file, "thumbnail")}/${online}`;
   if (failedAttempt === attempt) return <Icon icon={ImageOff} size={28} label="Not loaded" />;
-  return <Attempt file={file} onFail={() => setFailedAttempt(attempt)} />;
+  return <Attempt key={identify(file, "thumbnail")} file={file} onFail={() => setFailedAttempt(attempt)} />;
 }

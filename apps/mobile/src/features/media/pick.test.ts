@@ -1,8 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { createVideoPlayer } from "expo-video";
-import { fileAccess } from "../../platform/files";
 import { confirm, openSystemSettings } from "../../ui";
 import { pickFile, pickPhoto, pickVideo } from "./pick";
 
@@ -23,6 +21,8 @@ jest.mock("../../platform/files", () => ({
 jest.mock("../../ui", () => ({ confirm: jest.fn(), openSystemSettings: jest.fn() }));
 
 const stub = (mocked: unknown) => mocked as jest.Mock;
+const { manipulate } = jest.requireMock("expo-image-manipulator").ImageManipulator;
+const { discard } = jest.requireMock("../../platform/files").fileAccess;
 const HEIC = { uri: "file:///IMG_1.HEIC", fileName: "IMG_1.HEIC", mimeType: "image/heic", width: 3024, height: 4032 };
 const choose = (asset: object) => stub(launchImageLibraryAsync).mockResolvedValue({ assets: [asset] });
 
@@ -30,7 +30,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   stub(confirm).mockResolvedValue(true);
   stub(requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted: true });
-  stub(ImageManipulator.manipulate).mockImplementation((_source, { maxHeight: height } = { maxHeight: 640 }) => {
+  manipulate.mockImplementation((_source, { maxHeight: height } = { maxHeight: 640 }) => {
     const saveAsync = async ({ format }: { format: string }) => ({
       uri: `file:///${height}.${format}`,
       width: height * 0.75,
@@ -50,7 +50,7 @@ test("HEIC becomes a JPEG with a thumbnail, and the original with its location i
     thumbUri: "file:///640.jpeg",
     height: 2560,
   });
-  expect(fileAccess.discard).toHaveBeenCalledWith(expect.objectContaining({ uri: HEIC.uri }));
+  expect(discard).toHaveBeenCalledWith(expect.objectContaining({ uri: HEIC.uri }));
 });
 
 test("a GIF keeps its own bytes, except in a secret chat, where no server can clean it", async () => {
@@ -62,7 +62,7 @@ test("a GIF keeps its own bytes, except in a secret chat, where no server can cl
 test("a picture with too many pixels is refused before it is decoded", async () => {
   choose({ ...HEIC, width: 20_000, height: 20_000 });
   await expect(pickPhoto(false)).rejects.toThrow("too many pixels");
-  expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
+  expect(manipulate).not.toHaveBeenCalled();
 });
 
 test("a video has its length in seconds and a poster", async () => {
