@@ -1,2 +1,2 @@
 export { useParams, useStack } from "./hooks";
-export { navigate, showChat } from "./navigate";
+export { navigate, navigateHome, showChat } from "./navigate";

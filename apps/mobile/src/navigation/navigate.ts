@@ -1,17 +1,21 @@
 import type { ChatId } from "@messenger/contract";
-import { CommonActions, createNavigationContainerRef, type NavigationAction } from "@react-navigation/native";
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  StackActions,
+  type NavigationAction,
+} from "@react-navigation/native";
 import type { ParamList } from "./hooks";
 import type { Routes } from "./routes";
 
 export const navigationRef = createNavigationContainerRef<ParamList>();
 
-/** The fixed key keeps the chat list mounted, with its scroll position, across resets. */
-export const HOME_ROUTE = { name: "ChatList", key: "home" } as const;
+export const HOME_ROUTE = { name: "ChatList" } as const;
 
 let waiting: NavigationAction | null = null;
 
 /** While the app is starting, signed out or locked, the latest request waits. */
-export function dispatchWhenReady(action: NavigationAction): void {
+function dispatchWhenReady(action: NavigationAction): void {
   if (navigationRef.isReady()) navigationRef.dispatch(action);
   else waiting = action;
 }
@@ -32,5 +36,17 @@ export function navigate<Name extends keyof Routes>(
 /** Opens a chat with only the chat list behind it. */
 export function showChat(chatId: ChatId, seq?: number): void {
   const params = seq === undefined ? { chatId } : { chatId, seq };
-  dispatchWhenReady(CommonActions.reset({ routes: [HOME_ROUTE, { name: "Conversation", params }] }));
+  // The same key keeps the chat list mounted, with its scroll position.
+  const key = navigationRef.isReady() ? navigationRef.getRootState()?.routes[0]?.key : undefined;
+  dispatchWhenReady(
+    CommonActions.reset({
+      index: 1,
+      routes: [
+        { ...HOME_ROUTE, key },
+        { name: "Conversation", params },
+      ],
+    }),
+  );
 }
+
+export const navigateHome = (): void => dispatchWhenReady(StackActions.popTo(HOME_ROUTE.name));

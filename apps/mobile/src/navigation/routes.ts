@@ -4,6 +4,8 @@ import type { ChatId, UserId } from "@messenger/contract";
 export interface Routes {
   ChatList: undefined;
   NewChat: undefined;
+  NewGroup: undefined;
+  NewChannel: undefined;
   Conversation: { chatId: ChatId; seq?: number };
   GroupInfo: { chatId: ChatId };
   Join: { code: string; server?: string };

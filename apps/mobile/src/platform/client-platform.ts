@@ -1,6 +1,7 @@
 import type { Platform } from "@messenger/client";
 import { CryptoDigestAlgorithm, digest, getRandomValues } from "expo-crypto";
 import { device } from "./device";
+import { fileAccess } from "./files";
 import { secrets } from "./secrets";
 import { storage } from "./storage";
 
@@ -8,6 +9,7 @@ export const clientPlatform: Platform = {
   device,
   storage,
   secrets,
+  files: fileAccess,
   clock: {
     now: () => Date.now(),
     after(delayMs, task) {

@@ -2,7 +2,7 @@ import { settingsSchema, type Settings } from "@messenger/contract";
 import { create } from "zustand";
 import { storage } from "../platform/storage";
 
-/** public/first-paint.js reads this key too. */
+/** public/index.html reads this key too. */
 const KEY = "theme.v1";
 
 /** A copy of the account's setting, kept on the device for the screens that draw before any account is open. */

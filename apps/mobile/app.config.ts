@@ -1,0 +1,57 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = process.env.APP_ID ?? "org.securemessenger.app";
+const BRAND = "#1264a3";
+const microphonePermission = "Secure Messenger uses the microphone to record voice messages.";
+
+const config: ExpoConfig = {
+  name: "Secure Messenger",
+  slug: "secure-messenger",
+  version: "1.0.0",
+  scheme: "securemessenger",
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: "Secure Messenger connects to your server, which may be on this network.",
+      NSPhotoLibraryAddUsageDescription: "Secure Messenger saves the photos and videos that you choose to keep.",
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/icon-foreground.png",
+      monochromeImage: "./assets/icon-foreground.png",
+      backgroundColor: BRAND,
+    },
+  },
+  web: { output: "single", favicon: "./assets/logo.png" },
+  plugins: [
+    [
+      "expo-splash-screen",
+      { image: "./assets/logo.png", imageWidth: 96, backgroundColor: "#ffffff", dark: { backgroundColor: "#1a1d21" } },
+    ],
+    ["expo-secure-store", { configureAndroidBackup: false }],
+    ["expo-local-authentication", { faceIDPermission: "Secure Messenger uses Face ID to unlock the app." }],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Secure Messenger sends the photos and videos that you pick.",
+        cameraPermission: false,
+        microphonePermission,
+      },
+    ],
+    ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
+    "expo-video",
+    ["expo-notifications", { icon: "./assets/notification.png", color: BRAND }],
+    "expo-background-task",
+    "./plugins/device-storage",
+  ],
+};
+
+export default config;

@@ -1,0 +1,46 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>Secure Messenger</title>
+    <script>
+      // The saved theme, before the first paint. The key is that of src/theme/preference.ts.
+      document.documentElement.dataset.theme = localStorage.getItem("theme.v1") ?? "system";
+    </script>
+    <style>
+      html {
+        color-scheme: light dark;
+        background: light-dark(#ffffff, #1a1d21);
+      }
+      html[data-theme="light"] {
+        color-scheme: light;
+      }
+      html[data-theme="dark"] {
+        color-scheme: dark;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#1264a3, #5fb0ee);
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Secure Messenger needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

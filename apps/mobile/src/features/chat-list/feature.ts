@@ -1,0 +1,16 @@
+import type { Feature } from "../../navigation/feature";
+import { ChatListScreen } from "./ChatListScreen";
+import { RequestsScreen } from "./RequestsScreen";
+
+declare module "../../navigation/routes" {
+  interface Routes {
+    Requests: undefined;
+  }
+}
+
+export const chatListFeature: Feature = {
+  screens: {
+    ChatList: { component: ChatListScreen, title: "Chats", path: "" },
+    Requests: { component: RequestsScreen, title: "Requests", path: "requests" },
+  },
+};

@@ -1,0 +1,39 @@
+import { describeMessage, personName, type AccountState, type Chat } from "@messenger/client";
+import { truncate } from "@messenger/contract";
+
+export interface Preview {
+  /** Such as "Draft" or the sender's name. */
+  lead?: string;
+  text: string;
+  tone?: "accent" | "danger";
+}
+
+const oneLine = (text: string) => truncate(text, 160).replace(/\s+/g, " ");
+
+/** The second line of a chat's row: who is typing, else what I have not sent, else the last message. */
+export function previewOf({ info, lastMessage, pending }: Chat, state: AccountState): Preview {
+  const typist = state.typing[info.id]?.[0];
+  if (typist) {
+    return {
+      text: info.type === "group" ? `${personName(typist, state.profiles)} is typing…` : "typing…",
+      tone: "accent",
+    };
+  }
+  const draft = state.drafts[info.id]?.trim();
+  if (draft) return { lead: "Draft", text: oneLine(draft), tone: "danger" };
+
+  const unsent = pending.findLast(({ status }) => status === "failed") ?? pending.at(-1);
+  if (unsent) {
+    const text = oneLine(unsent.text || (unsent.file?.name ?? "Forwarded message"));
+    return unsent.status === "failed" ? { lead: "Not sent", text, tone: "danger" } : { lead: "You", text };
+  }
+
+  if (!lastMessage) return { text: "No messages yet" };
+  const { senderId, kind, deletedAt } = lastMessage;
+  const text = oneLine(describeMessage(lastMessage, state.profiles));
+  if (kind === "system" || deletedAt !== undefined || info.type === "channel") return { text };
+  if (senderId === state.me.id) return { lead: "You", text };
+  if (info.type !== "group") return { text };
+  if (senderId && state.relations[senderId]?.isBlocked) return { text: "Message from someone you blocked" };
+  return { lead: personName(senderId, state.profiles), text };
+}

@@ -1,0 +1,54 @@
+import type { Profile, UserId } from "@messenger/contract";
+import UserSearch from "lucide-react-native/icons/user-search";
+import { useState } from "react";
+import { useAccountState, useWatchProfiles } from "../../account";
+import { ChoiceRow, EmptyState, List, personContent, SearchField, showToast } from "../../ui";
+import { usePeople } from "./usePeople";
+
+interface PeoplePickerProps {
+  selected: readonly UserId[];
+  onChange: (userIds: UserId[]) => void;
+  /** With 1, choosing someone replaces the choice. */
+  max?: number;
+  exclude?: readonly UserId[];
+  includeBots?: boolean;
+}
+
+/** A search field over a list of people to tick. It fills a screen that does not scroll. */
+export function PeoplePicker({ selected, onChange, max = Infinity, exclude = [], includeBots }: PeoplePickerProps) {
+  const [typed, setTyped] = useState("");
+  const { people, empty, query } = usePeople(typed);
+  useWatchProfiles(selected);
+  const chosen = useAccountState((state) => selected.flatMap((id) => state.profiles[id] ?? []));
+
+  // Someone chosen from a search stays in view once the search is cleared.
+  const strangers = typed === "" ? chosen.filter(({ id }) => !people.some((person) => person.id === id)) : [];
+  const offered = [...strangers, ...people].filter(({ id, isBot }) => !exclude.includes(id) && (includeBots || !isBot));
+
+  function toggle({ id }: Profile) {
+    if (selected.includes(id)) onChange(selected.filter((other) => other !== id));
+    else if (max === 1) onChange([id]);
+    else if (selected.length < max) onChange([...selected, id]);
+    else showToast(`You can choose up to ${max} people.`);
+  }
+
+  return (
+    <>
+      <SearchField label="Find by username" value={typed} onChangeText={setTyped} />
+      <List
+        data={offered}
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ChoiceRow
+            {...personContent(item)}
+            multiple={max !== 1}
+            selected={selected.includes(item.id)}
+            onPress={() => toggle(item)}
+          />
+        )}
+        empty={<EmptyState icon={UserSearch} {...empty} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { getStateFromPath, NavigationContainer, type LinkingOptions } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo } from "react";
+import { linkSource } from "../platform/links";
+import { useTheme } from "../theme";
+import { navigationTheme } from "../theme/ThemeProvider";
+import type { Feature, ScreenEntry } from "./feature";
+import type { ParamList } from "./hooks";
+import { dispatchWaiting, HOME_ROUTE, navigationRef } from "./navigate";
+
+const Stack = createNativeStackNavigator<ParamList>();
+
+type Screens = [keyof ParamList, ScreenEntry][];
+
+const linkingFor = (screens: Screens): LinkingOptions<ParamList> => ({
+  ...linkSource,
+  config: {
+    initialRouteName: HOME_ROUTE.name,
+    screens: Object.fromEntries(screens.map(([name, { path }]) => [name, { path, parse: { seq: Number } }])),
+  },
+  // A link never carries out an action, so an unknown one simply opens the chat list.
+  getStateFromPath: (path, config) => getStateFromPath(path, config) ?? { routes: [{ name: HOME_ROUTE.name }] },
+});
+
+/** One stack of every feature's screens. Each screen draws its own header. */
+export function Navigator({ features }: { features: Feature[] }) {
+  const theme = useTheme();
+  const screens = useMemo(() => features.flatMap((feature) => Object.entries(feature.screens)) as Screens, [features]);
+  const linking = useMemo(() => linkingFor(screens), [screens]);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={useMemo(() => navigationTheme(theme), [theme])}
+      documentTitle={{ enabled: false }}
+      onReady={dispatchWaiting}
+    >
+      <Stack.Navigator initialRouteName={HOME_ROUTE.name} screenOptions={{ headerShown: false }}>
+        {screens.map(([name, { component, title }]) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,20 @@
+import { defineConfig } from "@playwright/test";
+import { installedBrowser } from "./tests/journeys/support/browser";
+
+export default defineConfig({
+  testDir: "tests/journeys",
+  testMatch: "*.spec.ts",
+  globalSetup: "./tests/journeys/support/prepare.ts",
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: installedBrowser(), args: ["--use-fake-device-for-media-stream"] },
+  },
+});
