@@ -1,6 +1,6 @@
 import { copyFile, mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
-import { type FileAccess, webCryptoAes } from "@messenger/client";
+import { type Bytes, type FileAccess, webCryptoAes } from "@messenger/client";
 
 /** A device's files, kept in a folder. A `LocalFile`'s `uri` is a path. */
 export function folderFileAccess(folder: string): FileAccess {
@@ -17,6 +17,13 @@ export function folderFileAccess(folder: string): FileAccess {
       uri: await copyIn(file.uri),
       thumbUri: file.thumbUri && (await copyIn(file.thumbUri)),
     }),
+    async keepChunks(fill) {
+      const chunks: Bytes[] = [];
+      await fill(async (chunk) => void chunks.push(chunk));
+      const path = join(folder, crypto.randomUUID());
+      await Bun.write(path, new Blob(chunks));
+      return path;
+    },
     read: (uri, offset, length) =>
       Bun.file(uri)
         .slice(offset, offset + length)

@@ -35,6 +35,12 @@ test("a kept file leaves the cache, keeps its extension, and is read in parts", 
   await expect(fileAccess.read(kept.uri, 0, 1)).rejects.toThrow();
 });
 
+test("chunks can be kept as a file", async () => {
+  const uri = await fileAccess.keepChunks((write) => write(Uint8Array.of(1, 2, 3)));
+  expect([...(await fileAccess.read(uri, 1, 2))]).toEqual([2, 3]);
+  expect((await fileAccess.open(uri)).uri).toContain("document/outbox");
+});
+
 test("a decrypted copy is written chunk by chunk under its own name, and goes when released", async () => {
   const opened = await fileAccess.assemble(LABEL, async (write) => {
     await write(Uint8Array.of(1, 2));

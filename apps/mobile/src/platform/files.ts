@@ -1,4 +1,4 @@
-import type { Bytes, FileAccess } from "@messenger/client";
+import type { ChunkSource, FileAccess } from "@messenger/client";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { Image } from "expo-image";
@@ -21,7 +21,7 @@ export interface DeviceFiles extends FileAccess {
   /** Opens an adopted or kept file. */
   open(uri: string): Promise<OpenFile>;
   /** Makes a temporary file from the chunks that `fill` writes. */
-  assemble(label: FileLabel, fill: (write: (chunk: Bytes) => Promise<void>) => Promise<void>): Promise<OpenFile>;
+  assemble(label: FileLabel, fill: ChunkSource): Promise<OpenFile>;
 }
 
 // iOS moves the app's folder at each update, so a kept file is remembered by its name alone.
@@ -58,6 +58,18 @@ export function temporaryFile(name: string): OpenFile & { file: File } {
   return { file, uri: file.uri, release: () => remove(folder) };
 }
 
+async function assemble(name: string, fill: ChunkSource): Promise<OpenFile> {
+  const { file, ...opened } = temporaryFile(name);
+  try {
+    file.create();
+    await fill((chunk) => file.write(chunk, { append: true }));
+    return opened;
+  } catch (error) {
+    opened.release();
+    throw error;
+  }
+}
+
 export const fileAccess: DeviceFiles = {
   aes: nativeAes,
 
@@ -66,6 +78,11 @@ export const fileAccess: DeviceFiles = {
     uri: await moveIn(file.uri),
     thumbUri: file.thumbUri && (await moveIn(file.thumbUri)),
   }),
+
+  async keepChunks(fill) {
+    const { uri, release } = await assemble("chunks", fill);
+    return moveIn(uri).finally(release);
+  },
 
   // `File.slice` would read the whole file.
   async read(uri, offset, length) {
@@ -92,15 +109,5 @@ export const fileAccess: DeviceFiles = {
 
   open: async (uri) => ({ uri: fileAt(uri).uri, release() {} }),
 
-  async assemble({ name }, fill) {
-    const { file, ...opened } = temporaryFile(name);
-    try {
-      file.create();
-      await fill((chunk) => file.write(chunk, { append: true }));
-      return opened;
-    } catch (error) {
-      opened.release();
-      throw error;
-    }
-  },
+  assemble: ({ name }, fill) => assemble(name, fill),
 };

@@ -1,4 +1,4 @@
-import { webCryptoAes } from "@messenger/client";
+import { type ChunkSource, webCryptoAes } from "@messenger/client";
 import { inertMime } from "@messenger/contract";
 import { clear, createStore, del, get, set } from "idb-keyval";
 import type { DeviceFiles, OpenFile } from "./files";
@@ -25,9 +25,22 @@ function forget(uri: string): void {
   URL.revokeObjectURL(uri);
 }
 
-async function moveIn(uri: string): Promise<string> {
+async function collect(fill: ChunkSource): Promise<Blob> {
+  const parts: Blob[] = [];
+  await fill(async (chunk) => {
+    parts.push(new Blob([chunk]));
+  });
+  return new Blob(parts);
+}
+
+async function store(blob: Blob): Promise<string> {
   const key = KEPT + crypto.randomUUID();
-  await set(key, await blobAt(uri), keptFiles);
+  await set(key, blob, keptFiles);
+  return key;
+}
+
+async function moveIn(uri: string): Promise<string> {
+  const key = await store(await blobAt(uri));
   forget(uri);
   return key;
 }
@@ -40,6 +53,8 @@ export const fileAccess: DeviceFiles = {
     uri: await moveIn(file.uri),
     thumbUri: file.thumbUri && (await moveIn(file.thumbUri)),
   }),
+
+  keepChunks: async (fill) => store(await collect(fill)),
 
   async read(uri, offset, length) {
     const blob = await blobAt(uri);
@@ -69,11 +84,5 @@ export const fileAccess: DeviceFiles = {
     return address(blob, blob.type);
   },
 
-  async assemble({ mime }, fill) {
-    const parts: Blob[] = [];
-    await fill(async (chunk) => {
-      parts.push(new Blob([chunk]));
-    });
-    return address(new Blob(parts), mime);
-  },
+  assemble: async ({ mime }, fill) => address(await collect(fill), mime),
 };

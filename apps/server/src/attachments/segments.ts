@@ -1,7 +1,7 @@
 import type { AttachmentId } from "@messenger/contract";
-import { and, asc, desc, eq, inArray, isNotNull, lt, notExists, type SQL, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { and, asc, desc, eq, inArray, isNotNull, lt, type SQL, sql } from "drizzle-orm";
 import type { Context, Queryable } from "../core/context";
+import { errorCode } from "../core/failures";
 import { fileSegments, type Rendition } from "./tables";
 
 export interface StoredFile {
@@ -12,6 +12,7 @@ export interface StoredFile {
 /** The most that a transfer holds in memory, and the most that a killed server loses of an upload. */
 export const SEGMENT_BYTES = 4 * 1024 * 1024;
 const REMOVED_AT_ONCE = 100;
+const UNIQUE_VIOLATION = "23505";
 
 const keyOf = (segmentId: string) => `attachments/${segmentId}`;
 
@@ -25,15 +26,12 @@ export async function addSegment({ db, files }: Context, file: StoredFile, start
   await db.insert(fileSegments).values({ id, attachmentId: file.id, rendition: file.rendition, length: bytes.length });
   await files.write(keyOf(id), bytes);
 
-  const rival = alias(fileSegments, "rival");
-  const taken = and(eq(rival.attachmentId, file.id), eq(rival.rendition, file.rendition), eq(rival.start, start));
-  const placed = await db
-    .update(fileSegments)
-    .set({ start })
-    .where(and(eq(fileSegments.id, id), notExists(db.select().from(rival).where(taken))))
-    .returning({ id: fileSegments.id });
-  if (placed.length > 0) return true;
-
+  try {
+    const { rowCount } = await db.update(fileSegments).set({ start }).where(eq(fileSegments.id, id));
+    if (rowCount) return true;
+  } catch (error) {
+    if (errorCode(error) !== UNIQUE_VIOLATION) throw error;
+  }
   await files.remove(keyOf(id));
   await db.delete(fileSegments).where(eq(fileSegments.id, id));
   return false;

@@ -9,10 +9,15 @@ export interface AesGcm {
   decrypt(key: Bytes, nonce: Bytes, encrypted: Bytes): Promise<Bytes>;
 }
 
+/** Produces a file's content by passing its chunks, in order, to `write`. */
+export type ChunkSource = (write: (chunk: Bytes) => Promise<void>) => Promise<void>;
+
 /** Files on this device. Nothing here holds a whole file in memory. */
 export interface FileAccess {
   /** Takes a file and its thumbnail into the app's own storage, where they outlast the app being killed. */
   keep(file: LocalFile): Promise<LocalFile>;
+  /** Keeps a new file, and returns its `uri`. If `fill` rejects, nothing is kept. */
+  keepChunks(fill: ChunkSource): Promise<string>;
   /** Shorter than `length` at the end of the file. */
   read(uri: string, offset: number, length: number): Promise<Bytes>;
   /** Removes what `keep` returned. */

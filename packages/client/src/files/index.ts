@@ -1,4 +1,4 @@
-export type { AesGcm, Bytes, FileAccess } from "./access";
+export type { AesGcm, Bytes, ChunkSource, FileAccess } from "./access";
 export { downloadSecretFile } from "./download";
 export { type DeviceAttachment, revealFile, type SealedFile, sealedFileSchema } from "./sealed-file";
 export { cancelUpload, uploadFile, type UploadTicket } from "./upload";

@@ -28,7 +28,7 @@ export function AttachmentStrip({ file, onRemove }: { file: LocalFile; onRemove:
           {file.name}
         </Text>
         <Text variant="caption" color="muted">
-          {formatBytes(file.sizeBytes)} · Add a caption or send it as it is
+          {formatBytes(file.sizeBytes)}
         </Text>
       </View>
       <IconButton icon={X} iconSize={20} color="muted" label="Remove attachment" onPress={remove} />

@@ -1,7 +1,7 @@
 import type { LocalFile } from "@messenger/client";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Mic from "lucide-react-native/icons/mic";
-import SendHorizontal from "lucide-react-native/icons/send-horizontal";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useRef, useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { radius, size, space, themedStyles } from "../../theme";
@@ -99,7 +99,7 @@ export function VoiceRecorder({ onRecorded }: { onRecorded: (file: LocalFile) =>
         onResponderTerminate={interrupt}
       >
         <IconButton
-          icon={handsFree ? SendHorizontal : Mic}
+          icon={handsFree ? ArrowUp : Mic}
           label={handsFree ? "Send voice message" : "Record voice message"}
           color={recording ? "onAccent" : "muted"}
           onPress={activate}
