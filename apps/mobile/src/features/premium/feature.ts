@@ -1,3 +1,8 @@
 import type { Feature } from "../../navigation/feature";
+import { PremiumScreen } from "./PremiumScreen";
+import { EntitlementCheck } from "./useEntitlement";
 
-export const premiumFeature: Feature = { screens: {} };
+export const premiumFeature: Feature = {
+  screens: { Premium: { component: PremiumScreen, title: "Premium", path: "settings/premium" } },
+  Companion: EntitlementCheck,
+};

@@ -1,0 +1,47 @@
+import { updateMe, type ProfileChange } from "@messenger/contract";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useState } from "react";
+import { useAccount, useAction } from "../../account";
+import { messenger } from "../../account/messenger";
+import { Block, Button, describeError, Notice, Screen, Section, SwitchRow } from "../../ui";
+import { STRICT_SUMMARY, strictChange } from "../privacy/strict-preset";
+import { ProfileFields, useProfileForm } from "./ProfileFields";
+
+export function ProfileSetupScreen() {
+  const account = useAccount();
+  const form = useProfileForm();
+  const [strict, setStrict] = useState(false);
+  const signOut = useAction(() => messenger.signOut());
+  const save = useAction(
+    async (profile: ProfileChange) => {
+      // First, so that the profile is never findable under the looser defaults.
+      const { privacy } = account.store.getState().me.settings;
+      if (strict) await account.people.updateSettings({ privacy: strictChange(privacy) });
+      // Not shown ahead of the answer: a username in the store ends this screen, and a refusal needs the form.
+      await account.api(updateMe, { body: profile });
+      await account.sync();
+    },
+    { onError() {} },
+  );
+  const submit = () => void form.handleSubmit((profile) => save.mutate(profile))();
+
+  return (
+    <Screen
+      title="Set up your profile"
+      actions={<Button label="Sign out" variant="text" onPress={signOut.mutate} />}
+      footer={
+        <>
+          {save.error && <Notice tone="error" text={describeError(save.error)} />}
+          <Button label="Save" busy={save.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <Block>
+        <ProfileFields form={form} onSubmit={submit} />
+      </Block>
+      <Section footer={`${STRICT_SUMMARY} You can change each of these in Privacy.`}>
+        <SwitchRow icon={ShieldCheck} label="Strict privacy" value={strict} onChange={setStrict} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Biometrics } from "./biometrics";
+
+export const biometrics: Biometrics = { name: async () => null, prompt: async () => false };
