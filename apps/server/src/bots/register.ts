@@ -1,4 +1,20 @@
 import type { Context } from "../core/context";
 import type { Messaging } from "../messages/messaging";
+import { serveBotApi } from "./api";
+import { createMethods } from "./methods";
+import { createPolling } from "./polling";
+import { serveStudio } from "./studio";
+import { dropExpiredUpdates } from "./updates";
+import { createWebhooks } from "./webhooks";
 
-export function registerBots(_context: Context, _messaging: Messaging): void {}
+export function registerBots(context: Context, messaging: Messaging): void {
+  const polling = createPolling(context);
+  const webhooks = createWebhooks(context);
+  messaging.onBotUpdates(() => {
+    polling.wake();
+    webhooks.wake();
+  });
+  serveStudio(context, webhooks);
+  serveBotApi(context, createMethods(context, messaging, polling, webhooks));
+  context.jobs.every("expire-bot-updates", 3_600_000, () => dropExpiredUpdates(context.db));
+}
