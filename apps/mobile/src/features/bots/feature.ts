@@ -1,3 +1,20 @@
+import type { UserId } from "@messenger/contract";
 import type { Feature } from "../../navigation/feature";
+import { BotDetailScreen } from "./BotDetailScreen";
+import { BotStudioScreen } from "./BotStudioScreen";
+import { NewBotScreen } from "./NewBotScreen";
 
-export const botsFeature: Feature = { screens: {} };
+declare module "../../navigation/routes" {
+  interface Routes {
+    NewBot: undefined;
+    BotDetail: { botId: UserId };
+  }
+}
+
+export const botsFeature: Feature = {
+  screens: {
+    BotStudio: { component: BotStudioScreen, title: "Bot studio", path: "studio" },
+    NewBot: { component: NewBotScreen, title: "New bot", path: "studio/new" },
+    BotDetail: { component: BotDetailScreen, title: "Bot", path: "studio/bot/:botId" },
+  },
+};

@@ -1,0 +1,35 @@
+import { listChatCommands, type ChatId } from "@messenger/contract";
+import SquareSlash from "lucide-react-native/icons/square-slash";
+import { useAccount, useAccountState, useApiQuery } from "../../account";
+import { IconButton, showMenu } from "../../ui";
+
+const START = { command: "start", description: "Start the bot" };
+
+/** A button for the composer that lists the commands of a chat's bots, and sends the one that is chosen. */
+export function CommandMenu({ chatId }: { chatId: ChatId }) {
+  const { messages } = useAccount();
+  const type = useAccountState((state) => state.chats[chatId]?.info.type);
+  const enabled = type === "bot" || type === "group";
+  const { data = [], refetch } = useApiQuery(listChatCommands, { params: { chatId } }, { enabled });
+  if (type !== "bot" && data.length === 0) return null;
+
+  // In a group, a command names its bot so that no other answers it.
+  const commands =
+    type === "group"
+      ? data.map(({ command, botUsername, description }) => ({ command: `${command}@${botUsername}`, description }))
+      : [...(data.some(({ command }) => command === START.command) ? [] : [START]), ...data];
+
+  function open() {
+    void refetch();
+    showMenu({
+      title: "Commands",
+      items: commands.map(({ command, description }) => ({
+        label: `/${command}`,
+        description,
+        onPress: () => messages.send(chatId, { text: `/${command}` }),
+      })),
+    });
+  }
+
+  return <IconButton icon={SquareSlash} label="Commands" color="muted" onPress={open} />;
+}
