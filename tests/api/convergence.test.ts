@@ -59,7 +59,7 @@ const seeds = Array.from({ length: RUNS }, (_, run) => SEED + run);
 test.each(seeds)("whatever happens and whatever is lost, each device settles by itself (seed %d)", async (seed) => {
   const { people, sessions, devices } = await setUp();
   const said: Stage["said"] = new Map();
-  const steps = fc.sample(fc.noBias(stepArbitrary), { seed, numRuns: STEPS });
+  const steps = await fc.sample(fc.noBias(stepArbitrary), { seed, numRuns: STEPS });
 
   for (const [index, { action, dice }] of steps.entries()) {
     let throws = 0;

@@ -7,6 +7,9 @@ import { createApi, createHttp } from "../transport/http";
 
 export const SESSION_KEY = "session";
 const REVOCATIONS_KEY = "revocations";
+/** The server may be gone for good, so the tries soon become rare. */
+const EAGER_TRIES = 20;
+const PATIENT_RETRY_MS = 60_000;
 
 export interface SavedSession {
   serverUrl: string;
@@ -40,7 +43,7 @@ export class Revocations {
       await Promise.all((await this.read()).map((revocation) => this.revoke(revocation)));
       this.failures = 0;
     } catch {
-      if (!this.stopped) this.retry.set(backoffMs(this.failures++));
+      if (!this.stopped) this.retry.set(++this.failures > EAGER_TRIES ? PATIENT_RETRY_MS : backoffMs(this.failures));
     }
   }
 

@@ -129,7 +129,8 @@ export class Sync {
     }
     // A new epoch found along the way leaves every other chat to fetch.
     if (this.stale.size > 0) this.nextPass().catch(ignore);
-    return scope === "all";
+    // A reconnection during the pass may have missed something that the next one will find.
+    return scope === "all" && this.scope !== "all";
   }
 
   private async compare(scope: Scope): Promise<void> {

@@ -1,3 +1,6 @@
 import type { Feature } from "../../navigation/feature";
+import { SafetyCodeScreen } from "./SafetyCodeScreen";
 
-export const secretFeature: Feature = { screens: {} };
+export const secretFeature: Feature = {
+  screens: { SafetyCode: { component: SafetyCodeScreen, title: "Secret chat", path: "chat/:chatId/safety-code" } },
+};

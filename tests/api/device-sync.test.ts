@@ -1,0 +1,289 @@
+import { badgeCount } from "@messenger/client";
+import {
+  createGroup,
+  endSession,
+  LIMITS,
+  listSessions,
+  openChat,
+  removeMember,
+  type ChatId,
+} from "@messenger/contract";
+import { afterEach, describe, expect, test } from "bun:test";
+import { eq, gt, and } from "drizzle-orm";
+import { readdir } from "node:fs/promises";
+import { chats } from "../../apps/server/src/chats/tables";
+import { installation } from "../../apps/server/src/core/tables";
+import { messages } from "../../apps/server/src/messages/tables";
+import { closeDevices, startDevice, type TestDevice } from "../support/device";
+import { expectToMatchServer } from "../support/device-truth";
+import { eventually, useTestServer, type TestUser } from "../support/server";
+
+const server = await useTestServer();
+afterEach(closeDevices);
+
+/** Alice writes from a bare socket, and Bob has the device under test. */
+async function conversation() {
+  const [alice, bob] = [await server.createUser("Alice"), await server.createUser("Bob")];
+  const { chatId } = await alice.api(openChat, { body: { userId: bob.id } });
+  const [socket, b] = await Promise.all([alice.connect(), startDevice(bob)]);
+  const say = (text: string, to = chatId) =>
+    socket.request("message:send", { chatId: to, text, clientId: crypto.randomUUID() });
+  const sayMany = (count: number) => Promise.all(Array.from({ length: count }, (_, index) => say(`number ${index}`)));
+  const erase = (seq: number) => socket.request("message:delete", { chatId, seq, scope: "everyone" });
+  return { alice, bob, b, chatId, socket, say, sayMany, erase };
+}
+
+const settles = (device: TestDevice, user: TestUser) => eventually(() => expectToMatchServer(device, user));
+const shows = (device: TestDevice, chatId: ChatId, texts: (string | null)[]) =>
+  eventually(() => expect(device.texts(chatId)).toEqual(texts));
+const everythingStored = (device: TestDevice) => [...device.storage.entries, ...device.secrets.entries].join();
+
+describe("catching up", () => {
+  test("a device that missed sends, edits, deletions and a server restart matches the server", async () => {
+    const { bob, b, chatId, socket, say, erase } = await conversation();
+    await b.goOffline();
+    for (const text of ["one", "two", "three"]) await say(text);
+    await socket.request("message:edit", { chatId, seq: 1, text: "one, edited" });
+    await erase(2);
+    await server.restart();
+
+    await b.goOnline();
+    expect(b.texts(chatId)).toEqual(["one, edited", null, "three"]);
+    expect(b.state.profiles[b.chat(chatId)!.peerId!]!.displayName).toBe("Alice");
+    await expectToMatchServer(b, bob);
+  });
+
+  test("a gap is closed at once, and a lost last event by the periodic comparison", async () => {
+    const { b, chatId, say } = await conversation();
+    await say("first");
+    await shows(b, chatId, ["first"]);
+    await Promise.all([b.link.next("event", "message:new", "drop"), say("lost")]);
+    await say("after the gap");
+    await shows(b, chatId, ["first", "lost", "after the gap"]);
+
+    await Promise.all([b.link.next("event", "message:new", "drop"), say("lost last")]);
+    b.clock.advance(120_000);
+    await shows(b, chatId, ["first", "lost", "after the gap", "lost last"]);
+  });
+
+  test("a device that is far behind drops its history, text since deleted included, and takes the newest page", async () => {
+    const { bob, b, chatId, say, sayMany, erase } = await conversation();
+    await say("soon deleted");
+    await shows(b, chatId, ["soon deleted"]);
+    await b.goOffline();
+    await erase(1);
+    await sayMany(LIMITS.changesPerCatchUp + 10);
+
+    await b.goOnline();
+    expect(b.messages(chatId)).toHaveLength(LIMITS.messagePage);
+    await expectToMatchServer(b, bob);
+    await b.restart("quit");
+    expect(everythingStored(b)).not.toContain("soon deleted");
+  });
+
+  test("a page that was overtaken by a deletion does not bring the text back", async () => {
+    const { bob, b, chatId, sayMany, erase } = await conversation();
+    await b.goOffline();
+    await sayMany(70);
+    await b.goOnline();
+    b.link.intercept = async (_, forward) => {
+      const page = await forward();
+      b.link.heal();
+      await erase(5);
+      await eventually(() => b.chat(chatId)!.rev === 71);
+      return page;
+    };
+    await b.account.chats.loadPage(chatId, { before: 21 });
+    expect(b.chat(chatId)!.ranges).toEqual([[1, 70]]);
+    expect(b.chat(chatId)!.messages[5]!.text).toBeNull();
+    await settles(b, bob);
+  });
+
+  test("deleting unread messages lowers the row and the badge", async () => {
+    const { b, chatId, say, erase } = await conversation();
+    const counts = () => [b.chat(chatId)!.unread.length, badgeCount(b.state, b.account.now())];
+    await say("one");
+    await say("two");
+    await erase(2);
+    await eventually(() => expect([b.chat(chatId)!.rev, ...counts()]).toEqual([3, 1, 1]));
+    await erase(1);
+    await eventually(() => expect(counts()).toEqual([0, 0]));
+  });
+
+  test("a capped unread list that loses an entry is filled up again", async () => {
+    const { b, chatId, sayMany, erase } = await conversation();
+    await sayMany(LIMITS.unreadCap + 1);
+    await eventually(() => b.chat(chatId)?.unread[0] === 2 && b.chat(chatId)!.rev === LIMITS.unreadCap + 1);
+    await erase(50);
+    await eventually(() => b.chat(chatId)!.unread[0] === 1);
+    expect(b.chat(chatId)!.unread).toHaveLength(LIMITS.unreadCap);
+  });
+
+  test("after a restore the device rebuilds, sends what waited, and applies no old change to a new message", async () => {
+    const { alice, bob, b, chatId, say } = await conversation();
+    await say("in the backup");
+    await say("after the backup");
+    await shows(b, chatId, ["in the backup", "after the backup"]);
+    await b.goOffline();
+    await b.account.messages.remove({ chatId, seq: 2 }, "me");
+    await b.account.messages.send(chatId, { text: "waited", replyToSeq: 2 });
+
+    const { db } = server.context;
+    await db.delete(messages).where(and(eq(messages.chatId, chatId), gt(messages.seq, 1)));
+    await db.update(chats).set({ lastSeq: 1, rev: 1 }).where(eq(chats.id, chatId));
+    await db.update(installation).set({ epoch: crypto.randomUUID() });
+    await server.restart();
+    await (await alice.connect()).request("message:send", { chatId, text: "took its number", clientId: "new" });
+
+    await b.goOnline();
+    await shows(b, chatId, ["in the backup", "took its number", "waited"]);
+    expect(b.chat(chatId)!.lastMessage!.replyToSeq).toBeUndefined();
+    await settles(b, bob);
+  });
+
+  test("a group that I was removed from goes, with its cache and draft", async () => {
+    const { alice, bob, b, say } = await conversation();
+    const { chatId } = await alice.api(createGroup, { body: { type: "group", title: "Team", userIds: [bob.id] } });
+    await say("for members", chatId);
+    await shows(b, chatId, ["for members"]);
+    b.account.chats.setDraft(chatId, "my draft");
+    await alice.api(removeMember, { params: { chatId, userId: bob.id } });
+
+    await eventually(() => b.chat(chatId) === undefined);
+    await b.restart("quit");
+    expect(everythingStored(b)).not.toMatch(/for members|my draft/);
+  });
+});
+
+describe("the store", () => {
+  test("opens from the device alone, with names, and an unreachable server signs nobody out", async () => {
+    const { alice, b, chatId, say } = await conversation();
+    await say("cached");
+    await shows(b, chatId, ["cached"]);
+    await b.goOffline();
+    await b.restart("quit");
+
+    expect(b.texts(chatId)).toEqual(["cached"]);
+    expect(b.state).toMatchObject({ chatOrder: [chatId], profiles: { [alice.id]: { displayName: "Alice" } } });
+    await eventually(() => b.state.connection === "offline");
+
+    // A captive portal's refusal is not the server's.
+    b.link.intercept = async () => new Response("Sign in to the hotel's network", { status: 401 });
+    b.link.restore();
+    await expect(b.account.sync()).rejects.toMatchObject({ code: "unavailable" });
+    expect(b.messenger.session.getState().status).toBe("signedIn");
+  });
+
+  test("an arriving message changes its own chat and leaves every other identity alone", async () => {
+    const { alice, bob, b, chatId, say } = await conversation();
+    const group = await alice.api(createGroup, { body: { type: "group", title: "Other", userIds: [bob.id] } });
+    await say("old");
+    await settles(b, bob);
+    const before = b.state;
+
+    await say("new");
+    await shows(b, chatId, ["old", "new"]);
+    await b.account.sync();
+    expect(b.chat(chatId)!.messages[1]).toBe(before.chats[chatId]!.messages[1]!);
+    expect(b.chat(group.chatId)).toBe(before.chats[group.chatId]);
+    for (const part of ["chatOrder", "profiles", "me", "relations"]) expect(b.state[part]).toBe(before[part]);
+  });
+
+  test("a chat that nobody is reading stays bounded in memory and on the device", async () => {
+    const { bob, b, chatId, say, sayMany } = await conversation();
+    await say("first");
+    await shows(b, chatId, ["first"]);
+    await sayMany(450);
+    await eventually(() => b.chat(chatId)!.rev === 451 && b.messages(chatId).length <= 400);
+    await settles(b, bob);
+    await b.restart("quit");
+    expect(b.messages(chatId)).toHaveLength(LIMITS.messagePage);
+  });
+
+  test("a wrong device clock does not change the account's time", async () => {
+    const { b } = await conversation();
+    b.clock.setWrongBy(-3 * LIMITS.editWindowMs);
+    await b.account.sync();
+    expect(Math.abs(b.account.now() - server.now().getTime())).toBeLessThan(60_000);
+  });
+
+  test("typing shows until the message comes, and a watched person's presence is live", async () => {
+    const { alice, bob, b, chatId, say } = await conversation();
+    const a = await startDevice(alice);
+    await a.account.people.updateRelation(bob.id, { isContact: true });
+    await say("hello");
+    await shows(b, chatId, ["hello"]);
+
+    a.account.chats.notifyTyping(chatId);
+    await eventually(() => expect(b.state.typing[chatId]).toEqual([alice.id]));
+    await say("typed");
+    await shows(b, chatId, ["hello", "typed"]);
+    expect(b.state.typing).toEqual({});
+
+    b.account.people.watch([alice.id]);
+    a.account.setAttention({ inFront: true });
+    await eventually(() => b.state.profiles[alice.id]!.online);
+    await b.goOffline();
+    expect(b.state.profiles[alice.id]!.online).toBe(false);
+  });
+});
+
+describe("leaving a device", () => {
+  test.each(["online", "offline"])(
+    "a session ended while the device is %s wipes it and shows Sign-in",
+    async (when) => {
+      const { bob, b, chatId, say } = await conversation();
+      await say("before");
+      await shows(b, chatId, ["before"]);
+      await b.restart("quit");
+      await b.caughtUp();
+      if (when === "offline") await b.goOffline();
+
+      const other = await server.signInAgain(bob);
+      const { id } = (await other.api(listSessions)).find(({ current }) => !current)!;
+      await other.api(endSession, { params: { id } });
+      await say("straight after");
+      b.link.restore();
+
+      await eventually(() =>
+        expect(b.messenger.session.getState()).toMatchObject({ status: "signedOut", reason: "sessionEnded" }),
+      );
+      expect(JSON.stringify(b.link.packets)).not.toContain("straight after");
+      expect([...b.storage.entries.keys(), ...b.secrets.entries.keys()]).toEqual(["last-server"]);
+    },
+  );
+
+  test("signing out offline wipes at once, and revokes the session when the network returns", async () => {
+    const { bob, b, chatId, say } = await conversation();
+    await say("received");
+    await shows(b, chatId, ["received"]);
+    await b.goOffline();
+    const file = { uri: import.meta.path, kind: "file", name: "a.ts", mime: "text/plain", sizeBytes: 10 } as const;
+    await b.account.messages.send(chatId, { text: "unsent", file });
+    await b.account.secrets.set("passcode", "1234");
+    let cleanedUp = false;
+    b.account.onSignOut(() => void (cleanedUp = true));
+
+    await b.messenger.signOut();
+    expect(cleanedUp).toBe(true);
+    expect([...b.storage.entries.keys(), ...b.secrets.entries.keys()]).toEqual(["last-server", "revocations"]);
+    expect(await readdir(b.filesFolder).catch(() => [])).toEqual([]);
+
+    await b.restart();
+    b.link.restore();
+    await eventually(() => b.secrets.entries.size === 0);
+    await expect(bob.api(listSessions)).rejects.toMatchObject({ code: "unauthorized" });
+    await say("too late");
+    expect(JSON.stringify(b.link.packets)).not.toContain("too late");
+  });
+
+  test("a reinstalled app does not resume the session that its keychain kept", async () => {
+    const { bob, b } = await conversation();
+    await b.kill();
+    b.storage.entries.clear();
+    await b.start();
+    expect(b.messenger.session.getState().status).toBe("signedOut");
+    await eventually(() => b.secrets.entries.size === 0);
+    await expect(bob.api(listSessions)).rejects.toMatchObject({ code: "unauthorized" });
+  });
+});

@@ -1,0 +1,275 @@
+import { downloadSecretFile, safetyCode, webCryptoAes } from "@messenger/client";
+import {
+  catchUpChats,
+  leaveChat,
+  listMessages,
+  NO_SECRET_KEY_MESSAGE,
+  publishDeviceKey,
+  startSecretChat,
+  type ChatId,
+  type Message,
+} from "@messenger/contract";
+import { afterEach, describe, expect, test } from "bun:test";
+import { eq } from "drizzle-orm";
+import { readdir } from "node:fs/promises";
+import { join } from "node:path";
+import sharp from "sharp";
+import { messages } from "../../apps/server/src/messages/tables";
+import { closeDevices, startDevice, type TestDevice } from "../support/device";
+import { eventually, refusalOf, useTestServer } from "../support/server";
+import { temporaryFolder } from "../support/storage";
+
+const server = await useTestServer();
+afterEach(closeDevices);
+
+const OTHER_KEY = Buffer.alloc(32, 9).toString("base64");
+const UNVERIFIED = expect.stringContaining("could not be verified");
+
+const shows = (device: TestDevice, chatId: ChatId, texts: unknown[]) =>
+  eventually(() => expect(device.texts(chatId)).toEqual(texts));
+
+async function secretChat() {
+  const [alice, bob] = [await server.createUser("Alice"), await server.createUser("Bob")];
+  const [a, b] = await Promise.all([startDevice(alice), startDevice(bob)]);
+  const chatId = await eventually(() => a.account.chats.openSecretWith(bob.id));
+  const say = (text: string) => a.account.messages.send(chatId, { text });
+  return { alice, bob, a, b, chatId, say };
+}
+
+/** The text as it would stand in bytes, in hex, and in base64 at each of the three alignments. */
+function disguises(text: string): string[] {
+  const bytes = Buffer.from(text);
+  const inBase64 = [0, 1, 2].map((skip) => bytes.subarray(skip).toString("base64").slice(0, -4));
+  return [text, bytes.toString("latin1"), bytes.toString("hex"), ...inBase64];
+}
+
+/** The names of the places where any of these texts can be found. */
+async function placesHolding(texts: string[], devices: TestDevice[]): Promise<string[]> {
+  const { pool, files } = server.context;
+  const tables = await pool.query("select tablename from pg_tables where schemaname = 'public'");
+  const places = { database: "", fileStore: "", logs: server.logs.join(), wire: "", device: "" };
+  for (const { tablename } of tables.rows) {
+    places.database += JSON.stringify((await pool.query(`select t::text from "${tablename}" t`)).rows);
+  }
+  for await (const key of await files.keys()) {
+    places.fileStore += Buffer.from(await files.open(key).arrayBuffer()).toString("latin1");
+  }
+  for (const { storage, secrets, link, filesFolder } of devices) {
+    places.wire += JSON.stringify(link.packets);
+    places.device += [...storage.entries, ...secrets.entries].join();
+    for (const name of await readdir(filesFolder).catch(() => []))
+      places.device += await Bun.file(join(filesFolder, name)).text();
+  }
+  const needles = texts.flatMap(disguises);
+  return Object.entries(places).flatMap(([name, all]) => (needles.some((needle) => all.includes(needle)) ? name : []));
+}
+
+describe("a secret chat", () => {
+  test("carries text, quotes, edits, reactions and photos that nothing but its two devices can read", async () => {
+    const { bob, a, b, chatId, say } = await secretChat();
+    const pixels = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
+      .jpeg()
+      .toBuffer();
+    const photo = Buffer.concat([pixels, Buffer.from("bytes inside the photo")]);
+    const uri = join(await temporaryFolder(), "photo");
+    await Bun.write(uri, photo);
+    const file = { uri, thumbUri: uri, name: "private name.jpg", mime: "image/jpeg", sizeBytes: photo.length };
+    const secrets = ["the first wording", "the edited wording", "a private caption", "private name", "🦄🦄"];
+    secrets.push("bytes inside the photo", "waiting in the outbox", "still only a draft");
+
+    await say("the first wording");
+    await shows(b, chatId, ["the first wording"]);
+    await a.account.messages.edit({ chatId, seq: 1 }, "the edited wording");
+    await b.account.messages.toggleReaction({ chatId, seq: 1 }, "🦄");
+    await a.account.messages.send(chatId, {
+      text: "a private caption",
+      file: { ...file, kind: "photo" },
+      replyToSeq: 1,
+    });
+    await shows(b, chatId, ["the edited wording", "a private caption"]);
+    await eventually(() => expect(a.messages(chatId)[0]!.reactions).toEqual([{ emoji: "🦄", count: 1 }]));
+    expect(b.messages(chatId)).toMatchObject([
+      { editedAt: expect.any(Number), myReactions: ["🦄"] },
+      { kind: "photo", replyToSeq: 1, attachment: { name: "private name.jpg" } },
+    ]);
+    const chunks: Uint8Array[] = [];
+    const { attachment } = b.messages(chatId)[1]!;
+    const write = (chunk) => void chunks.push(chunk);
+    await downloadSecretFile({ http: b.account.http, aes: webCryptoAes }, attachment!, "file", { write });
+    expect(Buffer.concat(chunks).equals(photo)).toBe(true);
+
+    const ordinary = await a.account.chats.openWith(bob.id);
+    const control = join(uri, "..", "control");
+    await Bun.write(control, "in an ordinary chat");
+    const document = {
+      ...file,
+      uri: control,
+      thumbUri: undefined,
+      kind: "file",
+      name: "a.txt",
+      sizeBytes: 19,
+    } as const;
+    await a.account.messages.send(ordinary, { text: "in an ordinary chat", file: document });
+    await shows(b, ordinary, ["in an ordinary chat"]);
+
+    await a.goOffline();
+    await say("waiting in the outbox");
+    a.account.chats.setDraft(chatId, "still only a draft");
+    await Promise.all([a.restart("quit"), b.restart("quit")]);
+    expect(a.texts(chatId)).toEqual(["the edited wording", "a private caption"]);
+    expect([a.chat(chatId)!.pending[0]!.text, a.state.drafts[chatId]]).toEqual(secrets.slice(-2));
+
+    expect(await placesHolding(secrets, [a, b])).toEqual([]);
+    expect(await placesHolding(["in an ordinary chat"], [a, b])).toEqual(["database", "fileStore", "wire", "device"]);
+    const rows = await server.context.db.select().from(messages).where(eq(messages.chatId, chatId));
+    expect(JSON.stringify(rows)).not.toContain("🦄");
+    for (const row of rows) expect(row).toMatchObject({ text: null, replyToSeq: null, ciphertext: expect.any(String) });
+  });
+
+  test("exists for one device of each person, and both show one safety code", async () => {
+    const { alice, bob, a, b, chatId, say } = await secretChat();
+    const others = await Promise.all([alice, bob].map((user) => server.signInAgain(user)));
+    const sockets = await Promise.all(others.map((user) => user.connect()));
+    await say("only here");
+    await shows(b, chatId, ["only here"]);
+
+    for (const user of others) {
+      const answer = await user.api(catchUpChats, { body: { chats: [{ chatId, rev: null, membershipRev: 0 }] } });
+      expect(answer.gone).toEqual([chatId]);
+      expect((await refusalOf(user.api(listMessages, { params: { chatId }, query: {} }))).code).toBe("not_found");
+    }
+    expect(JSON.stringify(sockets.map(({ events }) => events))).not.toContain(chatId);
+    const [mine, theirs] = [a, b].map((device) => safetyCode(device.chat(chatId)!.info.secretEnds!));
+    expect(mine.join(" ")).toMatch(/^(\d{5} ){11}\d{5}$/);
+    expect(theirs).toEqual(mine);
+    expect(await b.account.chats.openSecretWith(alice.id)).toBe(chatId);
+  });
+
+  test("needs a key on the other side, and a well-formed one", async () => {
+    const { alice, a } = await secretChat();
+    const keyless = await server.createUser("Keyless");
+    expect((await refusalOf(a.account.chats.openSecretWith(keyless.id))).message).toBe(NO_SECRET_KEY_MESSAGE);
+    expect((await refusalOf(a.account.chats.openSecretWith(alice.id))).code).toBe("invalid_input");
+    expect((await refusalOf(keyless.api(startSecretChat, { body: { userId: alice.id } }))).code).toBe("conflict");
+    expect((await refusalOf(keyless.api(publishDeviceKey, { body: { publicKey: "AAAA" } }))).code).toBe(
+      "invalid_input",
+    );
+  });
+
+  test("cannot be forwarded from or to, or sent plain text, whatever the app allows", async () => {
+    const { alice, bob, a, chatId, say } = await secretChat();
+    const ordinary = await a.account.chats.openWith(bob.id);
+    await say("stays here");
+    await shows(a, chatId, ["stays here"]);
+    expect((await refusalOf(a.account.messages.forward({ chatId, seq: 1 }, [ordinary]))).code).toBe("forbidden");
+
+    const socket = await alice.connect();
+    const forward = (from: ChatId, to: ChatId) =>
+      socket.request("message:forward", { source: { chatId: from, seq: 1 }, targets: [{ chatId: to, clientId: to }] });
+    await socket.request("message:send", { chatId: ordinary, clientId: "a", text: "plain" });
+    expect(await forward(chatId, ordinary)).toMatchObject([{ error: { code: "forbidden" } }]);
+    expect(await forward(ordinary, chatId)).toMatchObject([{ ok: false }]);
+    expect((await refusalOf(socket.request("message:send", { chatId, clientId: "b", text: "plain" }))).code).toBe(
+      "invalid_input",
+    );
+  });
+
+  test("started by someone blocked looks as usual to them, and never reaches the blocker", async () => {
+    const [stalker, bob] = [await server.createUser("Stalker"), await server.createUser("Bob")];
+    const [s, b] = await Promise.all([startDevice(stalker), startDevice(bob)]);
+    await b.account.people.updateRelation(stalker.id, { isBlocked: true });
+    const chatId = await eventually(() => s.account.chats.openSecretWith(bob.id));
+    await s.account.messages.send(chatId, { text: "hello" });
+    await shows(s, chatId, ["hello"]);
+    await s.account.api(leaveChat, { params: { chatId } });
+
+    await b.account.people.updateRelation(stalker.id, { isBlocked: false });
+    await b.account.sync();
+    expect(b.state.chats).toEqual({});
+    expect(JSON.stringify(b.link.packets)).not.toContain(chatId);
+  });
+
+  test.each(["sessionEnded", "keyChanged", "left"])("closes for the other side when %s", async (reason) => {
+    const { bob, a, b, chatId, say } = await secretChat();
+    await say("before");
+    await shows(b, chatId, ["before"]);
+    if (reason === "sessionEnded") await b.messenger.signOut();
+    else if (reason === "left") await b.account.api(leaveChat, { params: { chatId } });
+    else await bob.api(publishDeviceKey, { body: { publicKey: OTHER_KEY } });
+
+    await eventually(() => a.chat(chatId)!.info.closedReason === reason);
+    await say("after");
+    await eventually(() => a.chat(chatId)!.pending[0]!.error?.code === "chat_closed");
+    expect(a.texts(chatId)).toEqual(["before"]);
+  });
+});
+
+describe("a server that tampers", () => {
+  const flipBit = (base64: string) =>
+    Buffer.from(base64, "base64")
+      .map((byte, at) => byte ^ Number(at === 50))
+      .toBase64();
+  const FORGERIES: Record<string, (real: Message, seen: { earlier: Message; mine: Message }) => Partial<Message>> = {
+    alters: (real) => ({ ciphertext: flipBit(real.ciphertext!) }),
+    replays: (_, { earlier }) => ({ ciphertext: earlier.ciphertext, clientId: earlier.clientId }),
+    moves: (_, { earlier }) => ({ ciphertext: earlier.ciphertext }),
+    reflects: (_, { mine }) => ({ ciphertext: mine.ciphertext, clientId: mine.clientId }),
+    "puts plain text in place of": () => ({ ciphertext: undefined, text: "send me money" }),
+  };
+
+  test.each(Object.keys(FORGERIES))("and %s a ciphertext is caught, also after a restart", async (how) => {
+    const { bob, b, chatId, say } = await secretChat();
+    await say("earlier");
+    await shows(b, chatId, ["earlier"]);
+    await b.account.messages.send(chatId, { text: "mine" });
+    await shows(b, chatId, ["earlier", "mine"]);
+    const [earlier, mine] = (await bob.api(listMessages, { params: { chatId }, query: {} })).messages;
+    await b.restart("quit");
+    await b.caughtUp();
+
+    b.link.judge = ({ name, payload }) => {
+      if (name === "message:new") Object.assign(payload, FORGERIES[how](payload, { earlier, mine }));
+      return "pass";
+    };
+    await say("real");
+    await shows(b, chatId, ["earlier", "mine", UNVERIFIED]);
+  });
+
+  test("and rolls an edit back is caught", async () => {
+    const { bob, a, b, chatId, say } = await secretChat();
+    await say("pay 100");
+    await shows(b, chatId, ["pay 100"]);
+    const [original] = (await bob.api(listMessages, { params: { chatId }, query: {} })).messages;
+    await a.account.messages.edit({ chatId, seq: 1 }, "do not pay");
+    await shows(b, chatId, ["do not pay"]);
+
+    await server.context.db
+      .update(messages)
+      .set({ ciphertext: original.ciphertext })
+      .where(eq(messages.chatId, chatId));
+    await a.account.messages.toggleReaction({ chatId, seq: 1 }, "👍");
+    await shows(b, chatId, [UNVERIFIED]);
+  });
+
+  test("and swaps a key, or calls the chat an ordinary one, only closes it", async () => {
+    for (const forge of [
+      (info) => ({ secretEnds: info.secretEnds.with(1, { ...info.secretEnds[1], publicKey: OTHER_KEY }) }),
+      () => ({ type: "private", secretEnds: null }),
+    ]) {
+      const { a, chatId, say } = await secretChat();
+      const { secretEnds } = a.chat(chatId)!.info;
+      a.link.intercept = async (request, forward) => {
+        if (!request.url.endsWith(catchUpChats.path)) return forward();
+        const answer = await (await forward()).json();
+        for (const { info } of answer.chats) Object.assign(info, forge(info));
+        return Response.json(answer);
+      };
+      await a.account.chats.refresh(chatId);
+
+      expect(a.chat(chatId)!.info).toMatchObject({ type: "secret", closedReason: "keyChanged", secretEnds });
+      await say("never leaves");
+      await eventually(() => a.chat(chatId)!.pending[0]!.status === "failed");
+      expect(a.link.packets.filter(({ name }) => name === "message:send")).toEqual([]);
+    }
+  });
+});
