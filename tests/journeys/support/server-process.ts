@@ -10,7 +10,7 @@ const commands = {
     const { username, viewer } = await server.createUser(name);
     return { username, viewer };
   },
-  grant: (userId: UserId, codeChallenge: string) => issueGrant(server.context, userId, "signIn", codeChallenge),
+  grant: (userId: UserId, codeChallenge: string) => issueGrant(server.context, userId, "session", codeChallenge),
   sql: async (text: string, values: unknown[]) => (await server.context.pool.query(text, values)).rows,
   advanceClock: async (ms: number) => server.advanceClock(ms),
   runJobs: () => server.runJobs(),
