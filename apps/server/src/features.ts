@@ -16,7 +16,7 @@ import { registerSync } from "./sync/register";
 export function registerFeatures(context: Context): void {
   const messaging = createMessaging(context);
   registerAccounts(context);
-  registerPeople(context, messaging);
+  registerPeople(context);
   registerChats(context, messaging);
   registerMessages(context, messaging);
   registerGroups(context, messaging);

@@ -1,4 +1,4 @@
-import { chatAvatarPath, isDirect, LIMITS, notFound, type ChatId, type ChatInfo } from "@messenger/contract";
+import { chatAvatarUrl, isDirect, LIMITS, notFound, type ChatId, type ChatInfo } from "@messenger/contract";
 import { and, eq, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import type { Context } from "../core/context";
@@ -19,7 +19,7 @@ export const presentInfo = (chat: ChatRow): ChatInfo => ({
   type: chat.type,
   title: chat.title,
   description: chat.description,
-  avatarUrl: chat.avatarKey && `${chatAvatarPath(chat.id)}?v=${encodeURIComponent(chat.avatarKey)}`,
+  avatarUrl: chat.avatarKey && chatAvatarUrl(chat.id, chat.avatarKey),
   memberCount: chat.memberCount,
   pair: chat.peerId ? [chat.ownerId, chat.peerId] : [],
   secretEnds: chat.secretEnds,

@@ -11,7 +11,7 @@ import {
   type listMembers,
   type UserId,
 } from "@messenger/contract";
-import { and, desc, eq, exists, gt, like, not, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, exists, gt, not, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { asAdmin, inMyChats, ofItsChat, requireMember, type Actor } from "../chats/access";
 import { chats, memberships } from "../chats/tables";
@@ -40,7 +40,7 @@ function usernameBegins(db: Queryable, typed: string): SQL {
     db
       .select()
       .from(users)
-      .where(and(eq(users.id, memberships.userId), like(users.username, pattern))),
+      .where(and(eq(users.id, memberships.userId), sql`${users.username} collate "C" like ${pattern}`)),
   );
 }
 
@@ -86,7 +86,8 @@ export async function readMembers(context: Context, actor: Actor, chatId: ChatId
   return {
     members: page.flatMap(({ userId, role }) => {
       const profile = profileOf.get(userId);
-      return profile ? { profile, role } : [];
+      // A match on a username that is hidden from the viewer would let them spell it out.
+      return profile && (!q || profile.username) ? { profile, role } : [];
     }),
     next: last ? `${isAdmin(last.role) ? "admin" : "member"}:${last.userId}` : null,
   };
