@@ -1,8 +1,15 @@
 import type { ExpoConfig } from "expo/config";
+import { googleFiles, hasGoogleFiles } from "./google-files";
 
 const APP_ID = process.env.APP_ID ?? "org.securemessenger.app";
 const BRAND = "#1264a3";
 const microphonePermission = "Secure Messenger uses the microphone to record voice messages.";
+
+const CRASH_REPORT_PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
+  "@react-native-firebase/app",
+  "@react-native-firebase/crashlytics",
+  ["expo-build-properties", { ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] } }],
+];
 
 const config: ExpoConfig = {
   name: "Secure Messenger",
@@ -13,6 +20,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: APP_ID,
+    googleServicesFile: hasGoogleFiles ? googleFiles.ios : undefined,
     supportsTablet: true,
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -23,6 +31,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: hasGoogleFiles ? googleFiles.android : undefined,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/icon-foreground.png",
@@ -51,7 +60,9 @@ const config: ExpoConfig = {
     ["expo-notifications", { icon: "./assets/notification.png", color: BRAND }],
     "expo-background-task",
     "./plugins/device-storage",
+    ...(hasGoogleFiles ? CRASH_REPORT_PLUGINS : []),
   ],
+  extra: { crashReports: hasGoogleFiles },
 };
 
 export default config;

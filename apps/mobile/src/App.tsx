@@ -10,6 +10,7 @@ import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { messenger } from "./account";
 import { launch, start, useLaunch } from "./account/launch";
+import { ErrorBoundary } from "./features/crash-reports/ErrorBoundary";
 import { SignInScreen } from "./features/sign-in/SignInScreen";
 import { SignedIn } from "./SignedIn";
 import { size, themedStyles, useTheme } from "./theme";
@@ -33,7 +34,9 @@ export function App() {
         <KeyboardProvider>
           <ThemeProvider>
             <Column>
-              <Content />
+              <ErrorBoundary>
+                <Content />
+              </ErrorBoundary>
             </Column>
           </ThemeProvider>
         </KeyboardProvider>

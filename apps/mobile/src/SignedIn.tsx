@@ -4,6 +4,8 @@ import { Portal } from "react-native-paper";
 import { useStore } from "zustand";
 import { AccountProvider } from "./account/AccountProvider";
 import { FEATURES } from "./features";
+import { LockGate } from "./features/lock/LockGate";
+import { ProfileSetupScreen } from "./features/profile/ProfileSetupScreen";
 import { Navigator } from "./navigation/Navigator";
 import { confirm } from "./ui";
 import { Overlays } from "./ui/Overlays";
@@ -24,7 +26,7 @@ export function SignedIn({ account, deletionCancelled }: { account: Account; del
   return (
     <AccountProvider account={account}>
       <Portal.Host>
-        {hasProfile ? <Navigator features={FEATURES} /> : null}
+        <LockGate>{hasProfile ? <Navigator features={FEATURES} /> : <ProfileSetupScreen />}</LockGate>
         {hasProfile && FEATURES.map(({ Companion }, index) => Companion && <Companion key={index} />)}
         <Overlays />
       </Portal.Host>

@@ -12,7 +12,7 @@ import { useAccount } from "../../account";
 import { confirm, showMenu, type IconShape, type MenuItem } from "../../ui";
 import { leaveGroup } from "../groups/leave";
 //MUTE
-//PREMIUM
+import { useOfferPremium } from "../premium/useOfferPremium";
 
 export type ChatAction = MenuItem & { icon: IconShape };
 
@@ -42,7 +42,7 @@ async function deleteChat(account: Account, chat: Chat): Promise<void> {
 export function useChatActions(chat: Chat, muted: boolean): ChatAction[] {
   const account = useAccount();
   const openMuteSheet = (_: string) => {};
-  const offerPremium = (_: string) => {};
+  const offerPremium = useOfferPremium();
   const chatId = chat.info.id;
   const pinned = chat.membership.pinnedAt !== null;
 
@@ -51,7 +51,7 @@ export function useChatActions(chat: Chat, muted: boolean): ChatAction[] {
       await account.chats.updateMembership(chatId, { pinned: !pinned });
     } catch (error) {
       if (!(error instanceof Refusal && error.code === "pin_limit")) throw error;
-      offerPremium(error.message);
+      await offerPremium("pinnedChats");
     }
   }
 

@@ -9,12 +9,12 @@ import { useState } from "react";
 import { useAccount } from "../../account";
 import { navigate, showChat } from "../../navigation";
 import { Avatar, Caption, EmptyState, List, PersonRow, Row, Screen, SearchField, showError, showMenu } from "../../ui";
-//SECRET
+import { useStartSecretChat } from "../secret/useStartSecretChat";
 import { usePeople } from "./usePeople";
 
 export function NewChatScreen() {
   const { chats } = useAccount();
-  const startSecretChat = async (userId: Profile["id"]) => showChat(await chats.openSecretWith(userId));
+  const startSecretChat = useStartSecretChat();
   const [typed, setTyped] = useState("");
   const { people, empty, query } = usePeople(typed);
 

@@ -1,3 +1,6 @@
 import type { Feature } from "../../navigation/feature";
+import { SearchScreen } from "./SearchScreen";
 
-export const searchFeature: Feature = { screens: {} };
+export const searchFeature: Feature = {
+  screens: { Search: { component: SearchScreen, title: "Search", path: "find" } },
+};

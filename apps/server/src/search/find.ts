@@ -1,0 +1,105 @@
+import {
+  SEARCH_PAGE,
+  searchTerms,
+  type EndpointRequest,
+  type EndpointResponse,
+  type searchMessages,
+} from "@messenger/contract";
+import { and, desc, eq, gt, isNotNull, ne, or, sql, type SQL } from "drizzle-orm";
+import { inMyChats, ofItsChat, type Actor } from "../chats/access";
+import { chats, memberships } from "../chats/tables";
+import type { Queryable } from "../core/context";
+import { presenterFor } from "../messages/present";
+import { messages } from "../messages/tables";
+import { messageColumns, visibleToMember, type StoredMessage } from "../messages/visibility";
+import { prefixQuery } from "./terms";
+
+type Search = typeof searchMessages;
+type MyChat = Awaited<ReturnType<typeof searchableChats>>[number];
+
+const RECENT_CHATS = 20;
+const RECENT_MESSAGES = 200;
+
+const NEWEST_FIRST = [desc(messages.createdAt), desc(messages.chatId), desc(messages.seq)];
+
+const cursorOf = ({ createdAt, chatId, seq }: StoredMessage) => `${createdAt.getTime()}_${chatId}_${seq}`;
+
+function olderThan(cursor: string): SQL {
+  const [at, chatId, seq] = cursor.split("_");
+  return sql`(${messages.createdAt}, ${messages.chatId}, ${messages.seq}) < (${new Date(Number(at))}, ${chatId}, ${seq})`;
+}
+
+const searchableChats = (db: Queryable, actor: Actor) =>
+  db
+    .select({ id: chats.id, type: chats.type, lastSeq: chats.lastSeq, lastMessageAt: chats.lastMessageAt })
+    .from(memberships)
+    .innerJoin(chats, ofItsChat)
+    .where(and(inMyChats(actor), ne(chats.type, "secret"), isNotNull(chats.lastMessageAt)))
+    .orderBy(desc(chats.lastMessageAt));
+
+/** The latest messages of the latest chats, as far back as they are all that I have. */
+function recentMessages(mine: MyChat[]): SQL | undefined {
+  const edges = mine.slice(0, RECENT_CHATS).map(({ id, lastSeq }) => ({ id, seq: lastSeq - RECENT_MESSAGES }));
+  const atAnEdge = or(...edges.map(({ id, seq }) => and(eq(messages.chatId, id), eq(messages.seq, seq))));
+  const horizon = sql`greatest(
+    (select max(${messages.createdAt}) from ${messages} where ${atAnEdge}),
+    ${mine[RECENT_CHATS]?.lastMessageAt ?? new Date(0)})`;
+  return and(
+    or(...edges.map(({ id, seq }) => and(eq(messages.chatId, id), gt(messages.seq, seq)))),
+    gt(messages.createdAt, horizon),
+  );
+}
+
+/** One more than a page, which tells whether there is another. */
+function newestVisible(db: Queryable, actor: Actor, candidates: SQL | undefined): Promise<StoredMessage[]> {
+  // Under the table's own name, so that the visibility rule reads it. Being sorted, it is searched once, not once a chat.
+  const found = db.$with("messages").as(
+    db
+      .select(messageColumns)
+      .from(messages)
+      .where(candidates)
+      .orderBy(...NEWEST_FIRST),
+  );
+  return db
+    .with(found)
+    .select(messageColumns)
+    .from(messages)
+    .innerJoin(memberships, visibleToMember)
+    .innerJoin(chats, ofItsChat)
+    .where(inMyChats(actor))
+    .orderBy(...NEWEST_FIRST)
+    .limit(SEARCH_PAGE + 1);
+}
+
+/** A common word fills its page from recent messages. Only a rarer one goes to the index, which reads every match. */
+export async function findMessages(
+  db: Queryable,
+  actor: Actor,
+  { q, after }: EndpointRequest<Search>["query"],
+): Promise<EndpointResponse<Search>> {
+  const terms = searchTerms(q);
+  const mine = terms.length > 0 ? await searchableChats(db, actor) : [];
+  if (mine.length === 0) return { messages: [], next: null };
+
+  const query = sql`${prefixQuery(terms)}::tsquery`;
+  const page = after === undefined ? undefined : olderThan(after);
+  // The function behind @@, which the planner does not take to the index.
+  let rows = await newestVisible(
+    db,
+    actor,
+    and(recentMessages(mine), page, sql`ts_match_vq(${messages.search}, ${query})`),
+  );
+  if (rows.length <= SEARCH_PAGE) {
+    const inMine = sql`${messages.chatId} = any(${sql.param(mine.map(({ id }) => id))}::uuid[])`;
+    rows = await newestVisible(db, actor, and(inMine, page, sql`${messages.search} @@ ${query}`));
+  }
+
+  const shown = rows.slice(0, SEARCH_PAGE);
+  const last = shown.at(-1);
+  const present = await presenterFor(db, actor.userId, shown);
+  const types = new Map(mine.map(({ id, type }) => [id, type]));
+  return {
+    messages: shown.map((row) => present(row, types.get(row.chatId) ?? "channel")),
+    next: last && rows.length > SEARCH_PAGE ? cursorOf(last) : null,
+  };
+}
