@@ -1,3 +1,28 @@
+import type { ChatId } from "@messenger/contract";
 import type { Feature } from "../../navigation/feature";
+import { AddMembersScreen } from "./AddMembersScreen";
+import { EditGroupScreen } from "./EditGroupScreen";
+import { GroupInfoScreen } from "./GroupInfoScreen";
+import { JoinScreen } from "./JoinScreen";
+import { NewChannelScreen, NewGroupScreen } from "./NewGroupScreen";
+import { RemovedScreen } from "./RemovedScreen";
 
-export const groupsFeature: Feature = { screens: {} };
+declare module "../../navigation/routes" {
+  interface Routes {
+    EditGroup: { chatId: ChatId };
+    AddMembers: { chatId: ChatId };
+    RemovedMembers: { chatId: ChatId };
+  }
+}
+
+export const groupsFeature: Feature = {
+  screens: {
+    NewGroup: { component: NewGroupScreen, title: "New group", path: "new/group" },
+    NewChannel: { component: NewChannelScreen, title: "New channel", path: "new/channel" },
+    GroupInfo: { component: GroupInfoScreen, title: "Info", path: "chat/:chatId/info" },
+    EditGroup: { component: EditGroupScreen, title: "Edit", path: "chat/:chatId/edit" },
+    AddMembers: { component: AddMembersScreen, title: "Add people", path: "chat/:chatId/add" },
+    RemovedMembers: { component: RemovedScreen, title: "Removed", path: "chat/:chatId/removed" },
+    Join: { component: JoinScreen, title: "Invite", path: "join/:code" },
+  },
+};

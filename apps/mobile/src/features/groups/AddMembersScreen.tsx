@@ -1,0 +1,42 @@
+import { addMembers, LIMITS, listMembers, type UserId } from "@messenger/contract";
+import { useState } from "react";
+import { useAccount, useAction } from "../../account";
+import { useStack } from "../../navigation";
+import { Button, Screen } from "../../ui";
+import { PeoplePicker } from "../new-chat/PeoplePicker";
+import { reportAddition } from "./addition";
+import { useMembers } from "./useMembers";
+import { withGroup } from "./withGroup";
+import { wordsFor } from "./wording";
+
+export const AddMembersScreen = withGroup(function AddMembers({ chat }) {
+  const { api } = useAccount();
+  const stack = useStack();
+  const { id: chatId, type } = chat.info;
+  const [userIds, setUserIds] = useState<UserId[]>([]);
+  const { members } = useMembers(chat, { state: "active" });
+  const add = useAction(() => api(addMembers, { params: { chatId }, body: { userIds } }), {
+    invalidates: [listMembers],
+    onSuccess(addition) {
+      stack.goBack();
+      reportAddition(addition);
+    },
+  });
+
+  return (
+    <Screen
+      title={`Add ${wordsFor(type).people}`}
+      subtitle={userIds.length > 0 ? `${userIds.length} selected` : undefined}
+      scroll={false}
+      footer={<Button label="Add" disabled={userIds.length === 0} busy={add.isPending} onPress={add.mutate} />}
+    >
+      <PeoplePicker
+        selected={userIds}
+        onChange={setUserIds}
+        max={LIMITS.membersAddedAtOnce}
+        exclude={members.map(({ profile }) => profile.id)}
+        includeBots={type === "group"}
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,24 @@
+import type { Chat } from "@messenger/client";
+import { isDirect } from "@messenger/contract";
+import type { ComponentType } from "react";
+import { useAccountState, useChat } from "../../account";
+import { navigateHome, useParams } from "../../navigation";
+import { EmptyState, LoadingState, Screen } from "../../ui";
+
+/** A screen about the group or channel in its route, which can go away while it is open. */
+export function withGroup(Content: ComponentType<{ chat: Chat }>) {
+  return function GroupScreen() {
+    const chat = useChat(useParams<"GroupInfo">().chatId);
+    const loading = useAccountState((state) => state.lastSyncAt === null);
+    if (chat && !isDirect(chat.info.type)) return <Content chat={chat} />;
+    return (
+      <Screen title="Info">
+        {loading ? (
+          <LoadingState />
+        ) : (
+          <EmptyState title="You're not in this chat" action={{ label: "Back to chats", onPress: navigateHome }} />
+        )}
+      </Screen>
+    );
+  };
+}
