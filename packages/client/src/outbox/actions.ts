@@ -21,6 +21,7 @@ import { validate } from "../validate";
 import type { View } from "../view/view";
 import type { Entry, Operation, SendOperation, Target } from "./entry";
 import type { Outbox } from "./outbox";
+import { keepFile } from "./waiting-files";
 
 const ID_BYTES = 15;
 
@@ -66,7 +67,7 @@ export function createOutboxActions({ outbox, view, platform, now }: ActionDepen
       if (!file) return enqueue(chatId, operation);
       await enqueue(chatId, operation, async (entry) => ({
         ...entry,
-        operation: { ...operation, file: await platform.files.keep(file) },
+        operation: { ...operation, ...(await keepFile(platform, file, entry.secret)) },
       }));
     },
 

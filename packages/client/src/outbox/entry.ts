@@ -1,13 +1,14 @@
 import type { ChatId, ErrorBody, MembershipChange, MessageRef } from "@messenger/contract";
 import type { UploadTicket } from "../files";
 import type { Draft } from "../interface";
+import type { WaitingFile } from "./waiting-files";
 
 /** A message, with the id that tells it from another that took its number after the server was restored. */
 export interface Target extends MessageRef {
   id: string | undefined;
 }
 
-export interface SendOperation extends Omit<Draft, "replyToSeq"> {
+export interface SendOperation extends Pick<Draft, "text" | "silent">, Partial<WaitingFile> {
   type: "send";
   replyTo?: Target;
   ticket?: UploadTicket;

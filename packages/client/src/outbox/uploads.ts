@@ -7,6 +7,7 @@ import { ignore } from "../timing";
 import type { View } from "../view/view";
 import { isSend, type Entry, type SendOperation } from "./entry";
 import type { Outbox } from "./outbox";
+import { accessTo } from "./waiting-files";
 
 export type Upload = Awaited<ReturnType<typeof uploadFile>>;
 
@@ -36,10 +37,11 @@ export class Uploads {
   /** `onAdvance` tells that bytes went through. */
   async run(entry: Entry<SendOperation>, file: LocalFile, onAdvance: () => void): Promise<Upload> {
     const { http, platform, outbox } = this;
+    const files = accessTo(platform.files, { file, fileKey: entry.operation.fileKey });
     const controller = new AbortController();
     this.running.set(entry.id, controller);
     try {
-      return await uploadFile({ http, files: platform.files, randomBytes: (n) => platform.randomBytes(n) }, file, {
+      return await uploadFile({ http, files, randomBytes: (n) => platform.randomBytes(n) }, file, {
         secret: entry.secret,
         ticket: entry.operation.ticket,
         signal: controller.signal,

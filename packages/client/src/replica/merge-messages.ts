@@ -79,7 +79,8 @@ export function mergeMessages(
     const statesMine = source === "rest" || arrival.myReactions !== undefined || !arrival.reactions?.length;
     const version = { message: arrival, myReactionsRev: statesMine ? rev : 0 };
     const held = changed[seq] ?? chat.messages[seq];
-    const merged = held ? newest({ message: held, myReactionsRev: myReactionsRev[seq] ?? held.rev }, version) : version;
+    const known = held ? { message: held, myReactionsRev: myReactionsRev[seq] ?? held.rev } : version;
+    const merged = held || arrival.myReactions ? newest(known, version) : version;
     const { message } = merged;
     if (merged.myReactionsRev < message.rev) myReactionsRev[seq] = merged.myReactionsRev;
     else delete myReactionsRev[seq];

@@ -1,6 +1,7 @@
 import type { Membership, MembershipChange, Message } from "@messenger/contract";
 import { reuse, reuseList } from "../collections";
 import { isPost, type Entry, type Post, type Target } from "../outbox/entry";
+import { shownFile } from "../outbox/waiting-files";
 import { bySeq } from "../replica/chat";
 import { addRange } from "../replica/ranges";
 import { readUpTo } from "../replica/update";
@@ -15,7 +16,9 @@ function pendingMessage(entry: Post): PendingMessage {
     chatId,
     createdAt,
     text: operation.text,
-    ...(operation.type === "send" ? { file: operation.file, replyToSeq: operation.replyTo?.seq } : { forwarded: true }),
+    ...(operation.type === "send"
+      ? { file: shownFile(operation), replyToSeq: operation.replyTo?.seq }
+      : { forwarded: true }),
     status: failure ? "failed" : "sending",
     error: failure,
   };
