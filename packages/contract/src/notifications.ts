@@ -25,13 +25,16 @@ export const DEFAULT_CHAT_ALERTS: ChatAlerts = {
   breaksQuietHours: false,
 };
 
+export const keywordSchema = nameText(50);
+export const MAX_KEYWORDS = 50;
+
 const minuteOfDay = z.int().min(0).max(1439);
 
 export const notificationSettingsSchema = z.object({
   privateChats: alertLevelSchema,
   groups: alertLevelSchema,
   channels: alertLevelSchema,
-  keywords: z.array(nameText(50)).max(50),
+  keywords: z.array(keywordSchema).max(MAX_KEYWORDS),
   reactions: z.boolean(),
   pins: z.boolean(),
   preview: previewSchema,
