@@ -75,6 +75,11 @@ export const endOtherSessions = endpoint({
   response: doneSchema,
 });
 
+/** The private name that someone signs in with, however they type it. */
+export const accountNameSchema = nameText(254)
+  .overwrite((name) => name.normalize("NFKC").toLowerCase())
+  .refine((name) => name.length <= 254, "Use at most 254 characters");
+
 const currentPassword = storableString().min(1, "Enter your password").max(256);
 export const newPasswordSchema = storableString()
   .min(8, "Use at least 8 characters")

@@ -1,13 +1,13 @@
 import type { SignInProof, UserId } from "@messenger/contract";
 import { and, eq, gt } from "drizzle-orm";
-import type { Context } from "../core/context";
+import type { Context, Queryable } from "../core/context";
 import { digest, randomToken } from "./secrets";
 import { grants, type GrantPurpose } from "./tables";
 
 /** Long enough to write down recovery codes before going on. */
 const GRANT_LIFETIME_MS = 15 * 60_000;
 
-type Store = Pick<Context, "db" | "now">;
+type Store = Pick<Context, "now"> & { db: Queryable };
 
 export async function issueGrant({ db, now }: Store, userId: UserId, purpose: GrantPurpose, codeChallenge: string) {
   const code = randomToken();

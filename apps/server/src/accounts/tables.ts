@@ -45,7 +45,7 @@ export const credentials = pgTable("credentials", {
   totpLastPeriod: integer("totp_last_period").notNull().default(0),
 });
 
-export type GrantPurpose = "session" | "confirmation" | "second-step";
+export type GrantPurpose = "session" | "confirmation" | "second-step" | "link";
 
 /** A short-lived, one-use proof that someone passed a step of the sign-in page. */
 export const grants = pgTable("grants", {

@@ -13,6 +13,8 @@ const RATE_TIERS = {
   uploadChunk: { points: 3000, seconds: 60 },
   download: { points: 3000, seconds: 60 },
   guess: { points: 10, seconds: 300 },
+  /** Wrong passwords for one account from all addresses together. */
+  guessAccount: { points: 100, seconds: 3600 },
   /** Sign-in pages and code exchanges from one address, which a whole office may share. */
   signIn: { points: 120, seconds: 300 },
   signUp: { points: 30, seconds: 3600 },

@@ -1,0 +1,79 @@
+import { raw } from "hono/html";
+import type { JSX, PropsWithChildren } from "hono/jsx";
+import { STYLE } from "./style";
+
+/** Why a form came back, and the field at fault if there is one. */
+export interface Problem {
+  message: string;
+  field?: string;
+}
+
+export function Page({
+  title,
+  lead,
+  problem,
+  children,
+}: PropsWithChildren<{ title: string; lead?: string; problem?: Problem }>) {
+  return (
+    <>
+      {raw("<!doctype html>")}
+      <html lang="en">
+        <head>
+          <meta charset="utf-8" />
+          <meta name="viewport" content="width=device-width, initial-scale=1" />
+          <link rel="icon" href="data:," />
+          <title>{title}</title>
+          <style>{raw(STYLE)}</style>
+        </head>
+        <body>
+          <main>
+            <header>
+              <svg
+                aria-hidden="true"
+                viewBox="0 0 24 24"
+                fill="none"
+                stroke="currentColor"
+                stroke-width="1.8"
+                stroke-linejoin="round"
+              >
+                <path d="M6 3h12a3 3 0 0 1 3 3v9a3 3 0 0 1-3 3H8l-5 4V6a3 3 0 0 1 3-3z" />
+                <path d="M9 10h6v4H9zm1.25 0V8.5a1.75 1.75 0 0 1 3.5 0V10" stroke-width="1.5" />
+              </svg>
+              <h1>{title}</h1>
+              {lead && <p>{lead}</p>}
+            </header>
+            {problem && !problem.field && <p role="alert">{problem.message}</p>}
+            {children}
+          </main>
+        </body>
+      </html>
+    </>
+  );
+}
+
+type FieldProps = JSX.IntrinsicElements["input"] & { name: string; label: string; hint?: string; problem?: Problem };
+
+export function Field({ name, label, hint, problem, ...input }: FieldProps) {
+  const error = problem?.field === name ? problem.message : undefined;
+  const note = error ?? hint;
+  return (
+    <div class="field">
+      <label for={name}>{label}</label>
+      <input
+        id={name}
+        name={name}
+        required
+        autocapitalize="none"
+        spellcheck={false}
+        aria-invalid={error ? "true" : undefined}
+        aria-describedby={note && `${name}-note`}
+        {...input}
+      />
+      {note && (
+        <small id={`${name}-note`} role={error ? "alert" : undefined}>
+          {note}
+        </small>
+      )}
+    </div>
+  );
+}
