@@ -1,12 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  checkUsername,
-  cleanUsername,
-  MY_AVATAR_PATH,
-  profileChangeSchema,
-  usernameSchema,
-  type Me,
-} from "@messenger/contract";
+import { checkUsername, cleanUsername, MY_AVATAR_PATH, profileChangeSchema, usernameSchema } from "@messenger/contract";
 import { useForm, useWatch } from "react-hook-form";
 import { useAccountState, useApiQuery } from "../../account";
 import { FormField, useDebounced } from "../../ui";
@@ -14,15 +7,11 @@ import { PhotoEditor } from "./PhotoEditor";
 
 const formSchema = profileChangeSchema.required();
 
-export const profileValues = ({ displayName, username, bio }: Me) => ({ displayName, username: username ?? "", bio });
-
-/** Fields that have not been typed in follow changes made on another device. */
 export function useProfileForm() {
+  const { displayName, username, bio } = useAccountState(({ me }) => me);
   return useForm({
     resolver: zodResolver(formSchema),
-    mode: "onTouched",
-    values: useAccountState(({ me }) => profileValues(me)),
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: { displayName, username: username ?? "", bio },
   });
 }
 

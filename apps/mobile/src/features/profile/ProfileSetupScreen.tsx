@@ -1,8 +1,7 @@
 import { updateMe, type ProfileChange } from "@messenger/contract";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
-import { useAccount, useAction } from "../../account";
-import { messenger } from "../../account/messenger";
+import { messenger, useAccount, useAction } from "../../account";
 import { Block, Button, describeError, Notice, Screen, Section, SwitchRow } from "../../ui";
 import { STRICT_SUMMARY, strictChange } from "../privacy/strict-preset";
 import { ProfileFields, useProfileForm } from "./ProfileFields";

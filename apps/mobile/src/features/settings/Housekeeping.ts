@@ -1,0 +1,9 @@
+import { useCrashReportSetting } from "../crash-reports/useCrashReportSetting";
+import { useLockSuggestion } from "../lock/useLockSuggestion";
+
+/** What the account's settings ask of this device, whichever screen is open. */
+export function Housekeeping() {
+  useCrashReportSetting();
+  useLockSuggestion();
+  return null;
+}
