@@ -21,7 +21,7 @@ async function twoPeople() {
 
 const stored = async (user: TestUser, chatId: ChatId) =>
   (await user.api(listMessages, { params: { chatId }, query: {} })).messages.map(({ text }) => text);
-const pending = (device: TestDevice, chatId: ChatId) => device.chat(chatId)!.pending.map(({ status }) => status);
+const pending = (device: TestDevice, chatId: ChatId) => device.chat(chatId).pending.map(({ status }) => status);
 const shows = (device: TestDevice, chatId: ChatId, texts: (string | null)[]) =>
   eventually(() => {
     expect(device.texts(chatId)).toEqual(texts);
@@ -36,13 +36,13 @@ describe("sending", () => {
     expect(pending(a, chatId)).toEqual(["sending"]);
     await sending;
     await shows(a, chatId, ["hi"]);
-    const status = () => messageStatus(a.chat(chatId)!, a.messages(chatId)[0]!);
+    const status = () => messageStatus(a.chat(chatId), a.messages(chatId)[0]);
     expect(status()).toBe("sent");
 
     await b.goOnline();
     await eventually(() => status() === "delivered");
     b.account.messages.markRead({ chatId, seq: 1 });
-    expect(b.chat(chatId)!.unread).toEqual([]);
+    expect(b.chat(chatId).unread).toEqual([]);
     await eventually(() => status() === "read");
   });
 
@@ -82,7 +82,7 @@ describe("sending", () => {
     await eventually(() => sends() === 1);
     a.clock.advance(LIMITS.ackTimeoutMs);
     expect(pending(a, chatId)).toEqual(["failed"]);
-    a.account.messages.retry(a.chat(chatId)!.pending[0]!.clientId);
+    a.account.messages.retry(a.chat(chatId).pending[0].clientId);
     await eventually(() => sends() === 2);
 
     a.link.judge = () => "pass";
@@ -91,7 +91,7 @@ describe("sending", () => {
     expect(sends()).toBe(3);
     await b.caughtUp();
     await shows(b, chatId, ["once"]);
-    expect(b.chat(chatId)!.unread).toEqual([1]);
+    expect(b.chat(chatId).unread).toEqual([1]);
     expect(await stored(alice, chatId)).toEqual(["once"]);
   });
 
@@ -139,11 +139,11 @@ describe("sending", () => {
     await say("hello?");
     await eventually(() => pending(a, chatId)[0] === "failed");
     await a.restart("quit");
-    const [failed] = a.chat(chatId)!.pending;
+    const [failed] = a.chat(chatId).pending;
     expect(failed).toMatchObject({ text: "hello?", status: "failed", error: { code: "not_accepting_messages" } });
 
     await b.account.people.updateRelation(a.account.userId, { isContact: true });
-    a.account.messages.retry(failed!.clientId);
+    a.account.messages.retry(failed.clientId);
     await shows(b, chatId, ["hello?"]);
   });
 
@@ -189,7 +189,7 @@ describe("sending", () => {
     await a.restart();
     await shows(b, chatId, ["typed after", "the file"]);
     expect(chunks).toBe(3);
-    const { data } = await b.account.http.get(b.messages(chatId)[1]!.attachment!.url, { responseType: "arraybuffer" });
+    const { data } = await b.account.http.get(b.messages(chatId)[1].attachment!.url, { responseType: "arraybuffer" });
     expect(Buffer.from(data).equals(bytes)).toBe(true);
   });
 });
@@ -214,11 +214,11 @@ describe("changes made offline", () => {
 
     const expectChanges = () => {
       expect(a.texts(chatId)).toEqual(["edited", null, "like me"]);
-      expect(a.chat(chatId)!.lastMessage).toMatchObject({
+      expect(a.chat(chatId).lastMessage).toMatchObject({
         reactions: [{ emoji: "🎉", count: 1 }],
         myReactions: ["🎉"],
       });
-      expect(a.chat(chatId)!.membership).toMatchObject({ pinnedAt: expect.any(Number), alerts: { level: "muted" } });
+      expect(a.chat(chatId).membership).toMatchObject({ pinnedAt: expect.any(Number), alerts: { level: "muted" } });
       expect(a.state.drafts[chatId]).toBe("unfinished");
     };
     expectChanges();

@@ -49,7 +49,7 @@ describe("catching up", () => {
 
     await b.goOnline();
     expect(b.texts(chatId)).toEqual(["one, edited", null, "three"]);
-    expect(b.state.profiles[b.chat(chatId)!.peerId!]!.displayName).toBe("Alice");
+    expect(b.state.profiles[b.chat(chatId).peerId!].displayName).toBe("Alice");
     await expectToMatchServer(b, bob);
   });
 
@@ -90,22 +90,22 @@ describe("catching up", () => {
       const page = await forward();
       b.link.heal();
       await erase(5);
-      await eventually(() => b.chat(chatId)!.rev === 71);
+      await eventually(() => b.chat(chatId).rev === 71);
       return page;
     };
     await b.account.chats.loadPage(chatId, { before: 21 });
-    expect(b.chat(chatId)!.ranges).toEqual([[1, 70]]);
-    expect(b.chat(chatId)!.messages[5]!.text).toBeNull();
+    expect(b.chat(chatId).ranges).toEqual([[1, 70]]);
+    expect(b.chat(chatId).messages[5].text).toBeNull();
     await settles(b, bob);
   });
 
   test("deleting unread messages lowers the row and the badge", async () => {
     const { b, chatId, say, erase } = await conversation();
-    const counts = () => [b.chat(chatId)!.unread.length, badgeCount(b.state, b.account.now())];
+    const counts = () => [b.chat(chatId).unread.length, badgeCount(b.state, b.account.now())];
     await say("one");
     await say("two");
     await erase(2);
-    await eventually(() => expect([b.chat(chatId)!.rev, ...counts()]).toEqual([3, 1, 1]));
+    await eventually(() => expect([b.chat(chatId).rev, ...counts()]).toEqual([3, 1, 1]));
     await erase(1);
     await eventually(() => expect(counts()).toEqual([0, 0]));
   });
@@ -113,10 +113,10 @@ describe("catching up", () => {
   test("a capped unread list that loses an entry is filled up again", async () => {
     const { b, chatId, sayMany, erase } = await conversation();
     await sayMany(LIMITS.unreadCap + 1);
-    await eventually(() => b.chat(chatId)?.unread[0] === 2 && b.chat(chatId)!.rev === LIMITS.unreadCap + 1);
+    await eventually(() => b.chat(chatId)?.unread[0] === 2 && b.chat(chatId).rev === LIMITS.unreadCap + 1);
     await erase(50);
-    await eventually(() => b.chat(chatId)!.unread[0] === 1);
-    expect(b.chat(chatId)!.unread).toHaveLength(LIMITS.unreadCap);
+    await eventually(() => b.chat(chatId).unread[0] === 1);
+    expect(b.chat(chatId).unread).toHaveLength(LIMITS.unreadCap);
   });
 
   test("after a restore the device rebuilds, sends what waited, and applies no old change to a new message", async () => {
@@ -137,7 +137,7 @@ describe("catching up", () => {
 
     await b.goOnline();
     await shows(b, chatId, ["in the backup", "took its number", "waited"]);
-    expect(b.chat(chatId)!.lastMessage!.replyToSeq).toBeUndefined();
+    expect(b.chat(chatId).lastMessage!.replyToSeq).toBeUndefined();
     await settles(b, bob);
   });
 
@@ -184,7 +184,7 @@ describe("the store", () => {
     await say("new");
     await shows(b, chatId, ["old", "new"]);
     await b.account.sync();
-    expect(b.chat(chatId)!.messages[1]).toBe(before.chats[chatId]!.messages[1]!);
+    expect(b.chat(chatId).messages[1]).toBe(before.chats[chatId].messages[1]);
     expect(b.chat(group.chatId)).toBe(before.chats[group.chatId]);
     for (const part of ["chatOrder", "profiles", "me", "relations"]) expect(b.state[part]).toBe(before[part]);
   });
@@ -194,7 +194,7 @@ describe("the store", () => {
     await say("first");
     await shows(b, chatId, ["first"]);
     await sayMany(450);
-    await eventually(() => b.chat(chatId)!.rev === 451 && b.messages(chatId).length <= 400);
+    await eventually(() => b.chat(chatId).rev === 451 && b.messages(chatId).length <= 400);
     await settles(b, bob);
     await b.restart("quit");
     expect(b.messages(chatId)).toHaveLength(LIMITS.messagePage);
@@ -222,9 +222,9 @@ describe("the store", () => {
 
     b.account.people.watch([alice.id]);
     a.account.setAttention({ inFront: true });
-    await eventually(() => b.state.profiles[alice.id]!.online);
+    await eventually(() => b.state.profiles[alice.id].online);
     await b.goOffline();
-    expect(b.state.profiles[alice.id]!.online).toBe(false);
+    expect(b.state.profiles[alice.id].online).toBe(false);
   });
 });
 

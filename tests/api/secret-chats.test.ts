@@ -95,13 +95,13 @@ describe("a secret chat", () => {
       replyToSeq: 1,
     });
     await shows(b, chatId, ["the edited wording", "a private caption"]);
-    await eventually(() => expect(a.messages(chatId)[0]!.reactions).toEqual([{ emoji: "🦄", count: 1 }]));
+    await eventually(() => expect(a.messages(chatId)[0].reactions).toEqual([{ emoji: "🦄", count: 1 }]));
     expect(b.messages(chatId)).toMatchObject([
       { editedAt: expect.any(Number), myReactions: ["🦄"] },
       { kind: "photo", replyToSeq: 1, attachment: { name: "private name.jpg" } },
     ]);
-    expect((await download(b, b.messages(chatId)[1]!)).equals(photo)).toBe(true);
-    expect((await download(b, b.messages(chatId)[1]!, "thumbnail")).equals(photo)).toBe(true);
+    expect((await download(b, b.messages(chatId)[1])).equals(photo)).toBe(true);
+    expect((await download(b, b.messages(chatId)[1], "thumbnail")).equals(photo)).toBe(true);
 
     const ordinary = await a.account.chats.openWith(bob.id);
     const control = join(uri, "..", "control");
@@ -124,7 +124,7 @@ describe("a secret chat", () => {
     a.account.chats.setDraft(chatId, "still only a draft");
     await Promise.all([a.restart("quit"), b.restart("quit")]);
     expect(a.texts(chatId)).toEqual(["the edited wording", "a private caption"]);
-    expect([a.chat(chatId)!.pending[0]!.text, a.state.drafts[chatId]]).toEqual(secrets.slice(-2));
+    expect([a.chat(chatId).pending[0].text, a.state.drafts[chatId]]).toEqual(secrets.slice(-2));
 
     expect(await placesHolding(secrets, [a, b])).toEqual([]);
     expect(await placesHolding(["in an ordinary chat"], [a, b])).toEqual(["database", "fileStore", "wire", "device"]);
@@ -133,7 +133,7 @@ describe("a secret chat", () => {
 
     await a.goOnline();
     await shows(b, chatId, ["the edited wording", "a private caption", "waiting in the outbox"]);
-    expect((await download(b, b.messages(chatId)[2]!)).subarray(FILE_CHUNK_BYTES).equals(photo)).toBe(true);
+    expect((await download(b, b.messages(chatId)[2])).subarray(FILE_CHUNK_BYTES).equals(photo)).toBe(true);
   });
 
   test("exists for one device of each person, and both show one safety code", async () => {
@@ -149,7 +149,7 @@ describe("a secret chat", () => {
       expect((await refusalOf(user.api(listMessages, { params: { chatId }, query: {} }))).code).toBe("not_found");
     }
     expect(JSON.stringify(sockets.map(({ events }) => events))).not.toContain(chatId);
-    const [mine, theirs] = [a, b].map((device) => safetyCode(device.chat(chatId)!.info.secretEnds!));
+    const [mine, theirs] = [a, b].map((device) => safetyCode(device.chat(chatId).info.secretEnds!));
     expect(mine.join(" ")).toMatch(/^(\d{5} ){11}\d{5}$/);
     expect(theirs).toEqual(mine);
     expect(await b.account.chats.openSecretWith(alice.id)).toBe(chatId);
@@ -207,9 +207,9 @@ describe("a secret chat", () => {
     else if (reason === "left") await b.account.api(leaveChat, { params: { chatId } });
     else await bob.api(publishDeviceKey, { body: { publicKey: OTHER_KEY } });
 
-    await eventually(() => a.chat(chatId)!.info.closedReason === reason);
+    await eventually(() => a.chat(chatId).info.closedReason === reason);
     await say("after");
-    await eventually(() => a.chat(chatId)!.pending[0]!.error?.code === "chat_closed");
+    await eventually(() => a.chat(chatId).pending[0].error?.code === "chat_closed");
     expect(a.texts(chatId)).toEqual(["before"]);
   });
 });
@@ -267,7 +267,7 @@ describe("a server that tampers", () => {
       () => ({ type: "private", secretEnds: null }),
     ]) {
       const { a, chatId, say } = await secretChat();
-      const { secretEnds } = a.chat(chatId)!.info;
+      const { secretEnds } = a.chat(chatId).info;
       a.link.intercept = async (request, forward) => {
         if (!request.url.endsWith(catchUpChats.path)) return forward();
         const answer = await (await forward()).json();
@@ -276,9 +276,9 @@ describe("a server that tampers", () => {
       };
       await a.account.chats.refresh(chatId);
 
-      expect(a.chat(chatId)!.info).toMatchObject({ type: "secret", closedReason: "keyChanged", secretEnds });
+      expect(a.chat(chatId).info).toMatchObject({ type: "secret", closedReason: "keyChanged", secretEnds });
       await say("never leaves");
-      await eventually(() => a.chat(chatId)!.pending[0]!.status === "failed");
+      await eventually(() => a.chat(chatId).pending[0].status === "failed");
       expect(a.link.packets.filter(({ name }) => name === "message:send")).toEqual([]);
     }
   });

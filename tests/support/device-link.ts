@@ -112,9 +112,9 @@ export class FaultyLink {
     const args = JSON.parse(json);
     const packet: Packet =
       type === "3"
-        ? { kind: "ack", name: names.get(id!)!, payload: args[0] }
+        ? { kind: "ack", name: names.get(id)!, payload: args[0] }
         : { kind: way === "up" ? "request" : "event", name: args[0], payload: args[1] };
-    if (way === "up") names.set(id!, packet.name);
+    if (way === "up") names.set(id, packet.name);
     this.packets.push(packet);
 
     const rule = this.once.find(({ kind, name }) => kind === packet.kind && name === packet.name);

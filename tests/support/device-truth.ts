@@ -41,7 +41,7 @@ export async function expectToMatchServer(device: TestDevice, user: TestUser): P
 
   for (const { changes: _, hidden: __, lastMessage, ...facts } of chats) {
     const history = await wholeHistory(user, facts.info.id);
-    const chat = device.chat(facts.info.id)!;
+    const chat = device.chat(facts.info.id);
     const { info, membership, rev, lastSeq, readSeq, ticks, unread, unreadMentions } = chat;
     const comparable = (message: Message | null) => (message && info.type === "secret" ? frameOf(message) : message);
     expect({ info, membership, rev, lastSeq, readSeq, ticks, unread, unreadMentions }).toEqual(facts);

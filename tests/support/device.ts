@@ -26,7 +26,9 @@ export class MemoryDisk {
     return {
       get: async (key) => this.entries.get(key) ?? null,
       keys: async () => [...this.entries.keys()],
-      remove: async (key) => void (isAlive() && this.entries.delete(key)),
+      remove: async (key) => {
+        if (isAlive()) this.entries.delete(key);
+      },
       set: async (key, value) => {
         const growth = value.length - (this.entries.get(key)?.length ?? 0);
         if (this.capacity < Infinity && this.size + growth > this.capacity) throw new Error("The disk is full");
@@ -87,7 +89,7 @@ export class TestDevice {
       device: { name: "Test phone", platform: "android" },
       storage: this.storage.mount(isAlive),
       secrets: this.secrets.mount(isAlive),
-      files: { ...files, discard: async (file) => void (isAlive() && (await files.discard(file))) },
+      files: { ...files, discard: async (file) => (isAlive() ? files.discard(file) : undefined) },
       clock: { now: this.clock.now, after: (ms, task) => (isAlive() ? this.clock.after(ms, task) : () => {}) },
       randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
       sha256: async (bytes) => Bun.SHA256.hash(bytes) as Uint8Array,

@@ -8,3 +8,4 @@ export * from "./lock";
 export { safetyCode } from "./secret/safety-code";
 export { createMessenger } from "./session/messenger";
 export { serverOrigin } from "./session/sign-in";
+export * from "./search";

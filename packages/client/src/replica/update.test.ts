@@ -32,7 +32,7 @@ function playHistory(steps: { kind: string; pick: number }[]) {
 
   for (const { kind, pick } of steps) {
     const old = rows[pick % rows.length];
-    const { myReactions, reactions, ...plain } = old ?? {};
+    const { myReactions, reactions: _, ...plain } = old ?? {};
     rev++;
     const mine = myReactions ? [] : ["👍"];
     const row =
