@@ -16,6 +16,7 @@ import { navigate } from "../../navigation";
 import { radius, space, themedStyles } from "../../theme";
 import { Avatar, Row, Screen, Section, Text } from "../../ui";
 import { useLockState } from "../lock/hooks";
+import { PermissionBanner } from "../notifications/PermissionBanner";
 import { signOutAfterWarning } from "./sign-out";
 import { THEME_CHOICES } from "./ThemeScreen";
 
@@ -50,6 +51,7 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings">
       <Identity />
+      <PermissionBanner />
       <Section title="Profile">
         <Row icon={UserPen} label="Edit profile" onPress={() => navigate("EditProfile")} />
         <Row icon={QrCode} label="Link and QR code" onPress={() => navigate("ShareProfile")} />
