@@ -6,7 +6,7 @@ const BRAND = "#1264a3";
 const microphonePermission = "Secure Messenger uses the microphone to record voice messages.";
 
 const CRASH_REPORT_PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
-  "@react-native-firebase/app",
+  ["@react-native-firebase/app", { ios: { disableSPM: true } }],
   "@react-native-firebase/crashlytics",
   ["expo-build-properties", { ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] } }],
 ];
@@ -57,9 +57,10 @@ const config: ExpoConfig = {
     ],
     ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
     "expo-video",
-    ["expo-notifications", { icon: "./assets/notification.png", color: BRAND }],
+    ["expo-notifications", { icon: "./assets/notification.png", color: BRAND, enableRemoteNotifications: false }],
     "expo-background-task",
     "./plugins/device-storage",
+    "./plugins/stay-connected",
     ...(hasGoogleFiles ? CRASH_REPORT_PLUGINS : []),
   ],
   extra: { crashReports: hasGoogleFiles },

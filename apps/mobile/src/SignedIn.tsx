@@ -25,11 +25,13 @@ export function SignedIn({ account, deletionCancelled }: { account: Account; del
 
   return (
     <AccountProvider account={account}>
-      <Portal.Host>
-        <LockGate>{hasProfile ? <Navigator features={FEATURES} /> : <ProfileSetupScreen />}</LockGate>
-        {hasProfile && FEATURES.map(({ Companion }, index) => Companion && <Companion key={index} />)}
-        <Overlays />
-      </Portal.Host>
+      <LockGate>
+        <Portal.Host>
+          {hasProfile ? <Navigator features={FEATURES} /> : <ProfileSetupScreen />}
+          {hasProfile && FEATURES.map(({ Companion }, index) => Companion && <Companion key={index} />)}
+          <Overlays />
+        </Portal.Host>
+      </LockGate>
     </AccountProvider>
   );
 }

@@ -3,6 +3,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useAccountState } from "../../account";
 import { navigate } from "../../navigation";
 import { Avatar, EmptyState, formatCount, List, LoadingState, Row, Screen } from "../../ui";
+import { PermissionOffer } from "../notifications/PermissionOffer";
 import { chatListProps } from "./ChatRow";
 import { HomeHeader } from "./HomeHeader";
 
@@ -30,6 +31,7 @@ export function ChatListScreen() {
 
   return (
     <Screen scroll={false} header={<HomeHeader offersNewChat={chatIds.length > 0} />}>
+      <PermissionOffer />
       <List
         {...chatListProps}
         data={chatIds}

@@ -11,7 +11,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useAccount } from "../../account";
 import { confirm, showMenu, type IconShape, type MenuItem } from "../../ui";
 import { leaveGroup } from "../groups/leave";
-//MUTE
+import { useMuteSheet } from "../notifications/useMuteSheet";
 import { useOfferPremium } from "../premium/useOfferPremium";
 
 export type ChatAction = MenuItem & { icon: IconShape };
@@ -41,7 +41,7 @@ async function deleteChat(account: Account, chat: Chat): Promise<void> {
 /** What a swipe reveals, and what the row's menu lists. */
 export function useChatActions(chat: Chat, muted: boolean): ChatAction[] {
   const account = useAccount();
-  const openMuteSheet = (_: string) => {};
+  const openMuteSheet = useMuteSheet();
   const offerPremium = useOfferPremium();
   const chatId = chat.info.id;
   const pinned = chat.membership.pinnedAt !== null;

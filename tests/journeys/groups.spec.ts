@@ -1,0 +1,124 @@
+import type { Page } from "@playwright/test";
+import { expect, shot, signInAs, test } from "./support/fixtures";
+import { button, makeGroup } from "./support/scenes";
+
+const row = (page: Page, text: string) => page.getByRole("button", { name: text });
+const inviteLink = (page: Page) => page.getByText(/\/join\//).filter({ visible: true });
+
+test("an admin creates, edits, staffs and deletes a group, and an invite survives sign-in", async ({
+  newPerson,
+  newPage,
+  server,
+}) => {
+  const { page } = await newPerson("Olivia");
+  const [ben, cleo] = [await server.createUser("Benedict"), await server.createUser("Cleopatra")];
+
+  await button(page, "New chat").click();
+  await button(page, "New group").click();
+  await button(page, "Next").click();
+  await expect(page.getByText("Enter a name")).toBeVisible();
+  await page.getByRole("textbox", { name: "Group name" }).fill("Allotment");
+  await page.getByRole("textbox", { name: "Description" }).fill("Seeds, tools and who waters when.");
+  await shot(page, "new-group");
+  await button(page, "Back").click();
+  await button(page, "Keep editing").click();
+  await button(page, "Next").click();
+  await page.getByRole("textbox", { name: "Find by username" }).fill(ben.username);
+  await page.getByRole("checkbox", { name: "Benedict" }).click();
+  await button(page, "Clear").click();
+  await expect(page.getByRole("checkbox", { name: "Benedict" })).toBeChecked();
+  await shot(page, "new-group-members");
+  await button(page, "Create group").click();
+
+  await row(page, "Allotment 2 members").click();
+  await expect(row(page, "Benedict")).toBeVisible();
+  await shot(page, "group-info", { main: true });
+  await button(page, "Edit").click();
+  await page.getByRole("textbox", { name: "Group name" }).fill("Garden");
+  await shot(page, "group-edit");
+  await button(page, "Save").click();
+  await expect(page.getByRole("heading", { name: "Garden" })).toBeVisible();
+
+  const oldLink = await inviteLink(page).innerText();
+  await button(page, "Replace link").click();
+  await button(page, "Replace").click();
+  await expect(inviteLink(page)).not.toHaveText(oldLink);
+  const link = await inviteLink(page).innerText();
+
+  const guest = await newPage();
+  await guest.goto(link);
+  await signInAs(guest, server, cleo);
+  await expect(guest.getByText("Seeds, tools and who waters when.")).toBeVisible();
+  await shot(guest, "join");
+  await button(guest, "Join group").click();
+  await expect(guest.getByRole("textbox", { name: "Message" })).toBeVisible();
+
+  await row(page, "Benedict").click();
+  await button(page, "Make admin").click();
+  await expect(row(page, "Benedict")).toContainText("Admin");
+  await row(page, "Benedict").click();
+  await button(page, "Dismiss as admin").click();
+  await expect(row(page, "Benedict")).not.toContainText("Admin");
+
+  await row(page, "Cleopatra").click();
+  await button(page, "Remove from group").click();
+  await button(page, "Remove").click();
+  await expect(guest.getByRole("textbox", { name: "Message" })).toBeHidden();
+  await guest.goto(oldLink);
+  await expect(guest.getByText("This invite link doesn't work")).toBeVisible();
+
+  await button(page, "Removed people").click();
+  await expect(button(page, "Allow back")).toBeVisible();
+  await shot(page, "group-removed");
+  await button(page, "Allow back").click();
+  await expect(page.getByText("Nobody has been removed")).toBeVisible();
+  await button(page, "Back").click();
+
+  await button(page, "Add members").click();
+  await page.getByRole("textbox", { name: "Find by username" }).fill(cleo.username);
+  await page.getByRole("checkbox", { name: "Cleopatra" }).click();
+  await button(page, "Add").click();
+  await expect(row(page, "Cleopatra")).toBeVisible();
+
+  await button(page, "Delete group").click();
+  await button(page, "Delete for everyone").click();
+  await expect(page.getByText("No chats yet")).toBeVisible();
+});
+
+test("a channel shows its subscribers to admins only", async ({ newPerson }) => {
+  const [owner, reader] = [await newPerson("Editor"), await newPerson("Reader")];
+  await button(owner.page, "New chat").click();
+  await button(owner.page, "New channel").click();
+  await owner.page.getByRole("textbox", { name: "Channel name" }).fill("Town news");
+  await button(owner.page, "Next").click();
+  await owner.page.getByRole("textbox", { name: "Find by username" }).fill(reader.username);
+  await owner.page.getByRole("checkbox", { name: "Reader" }).click();
+  await button(owner.page, "Create channel").click();
+  await row(owner.page, "Town news 2 subscribers").click();
+  await expect(row(owner.page, "Reader")).toBeVisible();
+
+  await row(reader.page, "Town news").click();
+  await row(reader.page, "Town news 2 subscribers").click();
+  await expect(button(reader.page, "Leave channel")).toBeVisible();
+  await expect(reader.page.getByText("Editor")).toBeHidden();
+  await expect(button(reader.page, "Edit")).toBeHidden();
+  await shot(reader.page, "channel-info");
+  await button(reader.page, "Leave channel").click();
+  await button(reader.page, "Leave").click();
+  await expect(reader.page.getByText("No chats yet")).toBeVisible();
+  await expect(row(owner.page, "Reader")).toBeHidden();
+});
+
+test("members past the first hundred load as the list scrolls", async ({ newPerson, server }) => {
+  const owner = await newPerson("Organiser");
+  const crowd = [];
+  for (let n = 0; n < 120; n++) crowd.push(await server.createUser(`Guest ${n}`));
+  await owner.page.goto(`/chat/${await makeGroup(owner, "Festival", crowd)}/info`);
+  const last = crowd.toSorted((a, b) => (a.id < b.id ? -1 : 1)).at(-1)!;
+
+  await owner.page.getByRole("heading", { name: "Festival" }).hover();
+  await expect(async () => {
+    await owner.page.mouse.wheel(0, 4000);
+    await expect(owner.page.getByText(`@${last.username}`, { exact: true })).toBeVisible({ timeout: 250 });
+  }).toPass();
+});
