@@ -9,6 +9,7 @@ export function SeekBar({ label, positionSec, durationSec, valueText, color, onS
       aria-valuetext={valueText}
       style={{ flex: 1, minWidth: 0, height: 44, margin: 0, accentColor: color }}
       value={positionSec}
+      min={0}
       max={durationSec}
       step={0.1}
       onChange={({ target }) => onSeek(target.valueAsNumber)}

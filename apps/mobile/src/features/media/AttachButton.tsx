@@ -7,6 +7,7 @@ import Video from "lucide-react-native/icons/video";
 import { useAccountState } from "../../account";
 import { fileAccess } from "../../platform/files";
 import { IconButton, showMenu } from "../../ui";
+import { useOfferPremium } from "../premium/useOfferPremium";
 import { pickFile, pickPhoto, pickVideo } from "./pick";
 
 interface AttachButtonProps {
@@ -16,13 +17,15 @@ interface AttachButtonProps {
 
 export function AttachButton({ secret, onPick }: AttachButtonProps) {
   const { fileBytes } = useAccountState(({ me }) => (me.isPremium ? PLAN_LIMITS.premium : PLAN_LIMITS.free));
+  const offerPremium = useOfferPremium();
 
   async function take(picking: Promise<LocalFile | null>) {
     const file = await picking;
     if (!file) return;
     if (file.sizeBytes <= fileBytes) return onPick(file);
     await fileAccess.discard(file);
-    throw fileTooLarge(fileBytes);
+    if (file.sizeBytes > PLAN_LIMITS.premium.fileBytes) throw fileTooLarge(fileBytes);
+    await offerPremium("fileBytes");
   }
 
   const openSheet = () =>

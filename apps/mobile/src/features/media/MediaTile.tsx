@@ -34,7 +34,7 @@ export function MediaTile({ file, onPress, onLongPress }: MediaTileProps) {
   const badge = badgeOf(file);
   return (
     <Touchable
-      aria-label={video ? "Play video" : "Open photo"}
+      aria-label={[video ? "Play video" : "Open photo", badge].filter(Boolean).join(", ")}
       feedback="dim"
       onPress={onPress}
       onMenu={onLongPress}
