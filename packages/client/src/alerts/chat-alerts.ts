@@ -1,30 +1,19 @@
 import type { ChatId } from "@messenger/contract";
 import type { Account } from "../interface";
-import type { AccountState, Chat } from "../state";
+import type { Chat } from "../state";
 import { Alarm } from "./alarm";
 import { chatAlert } from "./compose";
-import type { Situation } from "./decide";
 import { Details } from "./details";
 import type { DeviceState } from "./device-state";
 import { findNews, hasGap, marksOf } from "./events";
 import { blankLedger, ledgerKey, ledgerSchema, type Ledger, type Place } from "./ledger";
 import { badgeShare, mutedUntil } from "./levels";
+import type { Moment } from "./moment";
 import type { Notices } from "./notices";
 import type { OtherDevices } from "./other-devices";
 import { reviewChat, toEntry, type Review } from "./review";
 import type { Records } from "./stored";
 import type { Surfaces } from "./surfaces";
-
-/** One look at the world, shared by every chat that is reconciled in it. */
-export interface Moment {
-  state: AccountState;
-  situation: Situation;
-  /** Alerts must name nothing. */
-  sealed: boolean;
-  /** The replica is up to date, so what it shows as unread really is. */
-  informed: boolean;
-  summaryIsShown: boolean;
-}
 
 interface Parts {
   account: Account;

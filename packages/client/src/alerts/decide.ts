@@ -5,9 +5,9 @@ import { hasKeyword } from "./keywords";
 import { levelOf, mutedUntil } from "./levels";
 import { pausedUntil, quietUntil } from "./quiet-hours";
 
-export const SOUND_INTERVAL_MS = 30_000;
+const SOUND_INTERVAL_MS = 30_000;
 /** A second short of 30, so that the alert shows within 30 s of the send. */
-export const OTHER_DEVICE_WAIT_MS = 29_000;
+const OTHER_DEVICE_WAIT_MS = 29_000;
 
 /** Shown in the system's tray with or without a sound, shown in the app, put off, or not shown at all. */
 export const OUTCOMES = ["sound", "silent", "banner", "wait", "hold", "drop"] as const;
@@ -93,7 +93,7 @@ export function ruleOut(event: ChatEvent, situation: ChatSituation): Decision | 
 }
 
 /** The pause or quiet hours that hold alerts back now. A pause holds back every chat. */
-export function holdNow({ settings, now }: Situation, breaksQuietHours: boolean): Decision | null {
+function holdNow({ settings, now }: Situation, breaksQuietHours: boolean): Decision | null {
   const paused = pausedUntil(settings, now);
   if (paused) return { outcome: "hold", reason: "paused", until: paused };
   const quiet = breaksQuietHours ? null : quietUntil(settings, now);

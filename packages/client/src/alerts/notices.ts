@@ -1,10 +1,10 @@
 import type { ChatId } from "@messenger/contract";
-import type { AccountState } from "../state";
 import { signInAlert, SUMMARY_ID, summaryAlert, TEST_ALERT } from "./compose";
 import { decideNotice, type Decision, type Situation } from "./decide";
 import type { LoggedDecision } from "./decision-log";
 import type { DeviceState } from "./device-state";
 import type { Alert } from "./gateway";
+import type { Moment } from "./moment";
 import type { Surfaces } from "./surfaces";
 
 const SIGN_IN_PREFIX = "sign-in.";
@@ -40,14 +40,18 @@ export class Notices {
     this.announce(alert, "summary", decision, situation.now);
   }
 
-  reconcileSignIns({ newerSessions }: AccountState, situation: Situation, sealed: boolean): void {
+  reconcileSignIns({ state: { newerSessions }, situation, sealed, informed }: Moment): void {
     const { announcedSessions } = this.device.record;
     const preview = sealed ? "none" : situation.settings.preview;
     const alerts = newerSessions.map(({ id, deviceName }) => signInAlert(SIGN_IN_PREFIX + id, deviceName, preview));
     const fresh = alerts.filter(({ id }) => !announcedSessions.includes(id));
     for (const id of new Set([...announcedSessions, ...this.surfaces.trayIds()])) {
       if (!id.startsWith(SIGN_IN_PREFIX) || fresh.some((alert) => alert.id === id)) continue;
-      this.revise(id, (situation.enabled && alerts.find((alert) => alert.id === id)) || null);
+      const alert = alerts.find((known) => known.id === id);
+      // After a crash the saved replica may not know of the session yet.
+      if (!alert && !informed && !sealed) continue;
+      const revised = alert ?? (informed ? null : signInAlert(id, "", "none"));
+      this.revise(id, situation.enabled ? revised : null);
     }
     if (fresh.length === 0) return;
     this.device.amend({ announcedSessions: [...announcedSessions, ...fresh.map(({ id }) => id)] });

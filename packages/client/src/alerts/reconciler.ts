@@ -1,9 +1,10 @@
 import { chatIdSchema, type ChatId } from "@messenger/contract";
 import type { Account } from "../interface";
 import type { AccountState } from "../state";
-import { ChatAlerts, type Moment } from "./chat-alerts";
+import { ChatAlerts } from "./chat-alerts";
 import { isPresent } from "./decide";
 import type { DeviceState } from "./device-state";
+import type { Moment } from "./moment";
 import { Notices } from "./notices";
 import { watchOtherDevices, type OtherDevices } from "./other-devices";
 import type { Records } from "./stored";
@@ -129,12 +130,12 @@ export class Reconciler {
 
     // From here to the commit nothing is awaited, so every decision sees one state.
     const moment = this.moment(wasInformed, summaryIsShown);
-    const { state, situation, sealed } = moment;
+    const { situation } = moment;
     const isCatchUp = this.chats.catchUp.chatIds.size > 0;
     for (const chatId of chatIds) this.chats.reconcile(chatId, moment);
     if (everything && moment.informed && !device.record.pastFirstSync) device.amend({ pastFirstSync: true });
     this.notices.reconcileSummary(situation, situation.otherDeviceInUse || (isCatchUp && this.chats.catchUp.sounded));
-    if (everything || signIns) this.notices.reconcileSignIns(state, situation, sealed);
+    if (everything || signIns) this.notices.reconcileSignIns(moment);
     if (test) this.notices.announceTest(situation);
     if (this.chats.badge !== this.shownBadge) surfaces.setBadge((this.shownBadge = this.chats.badge));
     await surfaces.commit();

@@ -11,7 +11,7 @@ const PLACES: Record<Exclude<Outcome, "drop">, Place> = {
   hold: "held",
 };
 
-export type PlacedEvent = ChatEvent & { place: Place };
+type PlacedEvent = ChatEvent & { place: Place };
 
 export interface Review {
   /** What still waits or shows, oldest first. */
@@ -24,13 +24,13 @@ export interface Review {
   wakeAt: number;
 }
 
-export const isPending = ({ place }: Entry): boolean => place === "waiting" || place === "held";
+const isPending = (place: Place): boolean => place === "waiting" || place === "held";
 
 export const toEntry = ({ kind, seq, rev, at, place }: PlacedEvent): Entry => ({ kind, seq, rev, at, place });
 
 /**
- * Decides a chat's news, and checks again what was decided before. Pending entries move on only if `mayRelease`,
- * which is false while the device is about to learn more.
+ * Decides a chat's news, and checks again what was decided before. While the device is about to learn more,
+ * `mayRelease` is false and what is unread stays where it is.
  */
 export function reviewChat(
   { entries, news, myId, mayRelease }: { entries: Entry[]; news: EventRef[]; myId: UserId; mayRelease: boolean },
@@ -43,8 +43,10 @@ export function reviewChat(
     ...entries.map((entry) => ({ event: resolve(entry), was: entry.place })),
     ...news.map((ref) => ({ event: resolve(ref), was: null })),
   ].filter(({ event, was }) => {
+    // Settings saved before a crash can be stale, and what they withdrew would never come back.
+    if (!mayRelease && event.status === "unread") return true;
     const ruledOut = ruleOut(event, situation);
-    const wasShown = was !== null && was !== "waiting" && was !== "held";
+    const wasShown = was !== null && !isPending(was);
     if (ruledOut && !wasShown) review.decisions.push({ ...ruledOut, kind: event.kind });
     return !ruledOut;
   });
@@ -53,7 +55,7 @@ export function reviewChat(
   }
 
   for (const { event, was } of candidates) {
-    if (was !== null && !(mayRelease && (was === "waiting" || was === "held"))) {
+    if (was !== null && !(mayRelease && isPending(was))) {
       review.standing.push({ ...event, place: was });
       continue;
     }

@@ -6,8 +6,7 @@ import { crashReporter } from "../../platform/crash-reporter";
 import { pushGateway } from "../../platform/push-gateway";
 import { stayConnected } from "../../platform/stay-connected";
 
-export const reportFailure = (error: unknown): void =>
-  crashReporter.report(error instanceof Error ? error : new Error("An alert failed"));
+export const reportFailure = (error: unknown): void => crashReporter.report(error);
 
 const running = new WeakMap<Account, Alerts>();
 
