@@ -52,7 +52,7 @@ async function setUp() {
   const bot = new Bot(token, { client: { apiRoot: server.nextUrl() } });
   const params = { botId: info.id };
   /** Ann writes, and the bot learns her number. */
-  const greet = async () => (await say("hello"), (await bot.api.getUpdates())[0]!.message!.chat.id);
+  const greet = async () => (await say("hello"), (await bot.api.getUpdates())[0].message!.chat.id);
   return { owner, ann, info, token, chatId, socket, say, bot, params, greet };
 }
 
@@ -115,7 +115,7 @@ test("a bot sends files, replies, edits, deletes and sets commands", async () =>
   await bot.api.setMyCommands(commands);
   expect(await bot.api.getMyCommands()).toEqual(commands);
   expect(await ann.api(listChatCommands, { params: { chatId } })).toEqual([
-    { ...commands[0]!, botUsername: info.username },
+    { ...commands[0], botUsername: info.username },
   ]);
 });
 
@@ -149,9 +149,9 @@ test("a bot cannot write first, hears only commands in a group, and can be block
     chat: { type: "group" },
     entities: [{ type: "bot_command", offset: 0, length: 5 }],
   });
-  await bot.api.sendMessage(heard[0]!.chat.id, "4");
+  await bot.api.sendMessage(heard[0].chat.id, "4");
 
-  const annNumber = heard[0]!.from.id;
+  const annNumber = heard[0].from.id;
   expect((await failureOf(bot.api.sendMessage(annNumber, "psst"))).description).toBe("Bad Request: chat not found");
   await say("hello");
   await ann.api(updateRelation, { params: { userId: info.id }, body: { isBlocked: true } });
@@ -176,12 +176,12 @@ test("an update that commits late is not skipped, and a deleted message is never
   await socket.request("message:delete", { ...(await say("regretted")), scope: "everyone" });
   await say("fast commit");
   const [first, ...rest] = await bot.api.getUpdates();
-  expect([first!.message!.text, rest]).toEqual(["fast commit", []]);
+  expect([first.message!.text, rest]).toEqual(["fast commit", []]);
 
   await db.execute(sql`insert into bot_updates (id, bot_id, chat_id, seq) overriding system value
-    values (${late!.id}, ${info.id}, ${chatId}, 1)`);
-  const [second] = await bot.api.getUpdates({ offset: first!.update_id + 1 });
-  expect(second).toMatchObject({ update_id: first!.update_id + 1, message: { text: "slow commit" } });
+    values (${late.id}, ${info.id}, ${chatId}, 1)`);
+  const [second] = await bot.api.getUpdates({ offset: first.update_id + 1 });
+  expect(second).toMatchObject({ update_id: first.update_id + 1, message: { text: "slow commit" } });
 });
 
 test("a failing webhook shows its error, then gets everything in order after a restart", async () => {
@@ -248,7 +248,7 @@ test("a token is stored only as a hash, is replaced at once, and belongs to the 
   const { owner, ann, bot, token, params, info } = await setUp();
   await bot.api.getMe();
   const kept = JSON.stringify([await server.context.db.select().from(bots), server.logs, await owner.api(listBots)]);
-  expect(kept).not.toContain(token.split(":")[1]!);
+  expect(kept).not.toContain(token.split(":")[1]);
   expect((await refusalOf(ann.api(regenerateBotToken, { params }))).code).toBe("not_found");
 
   const fresh = new Bot((await owner.api(regenerateBotToken, { params })).token, { client: { apiRoot: server.url } });

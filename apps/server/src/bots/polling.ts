@@ -15,10 +15,11 @@ interface Poll {
 }
 
 /** Long polling. A waiting call costs nothing until its own bot has an update. */
-export function createPolling({ db, log, onStop }: Context) {
+export function createPolling(context: Context) {
+  const { db, log } = context;
   const waiting = new Set<{ botId: UserId; resume: () => void }>();
   const stopping = new AbortController();
-  onStop(() => stopping.abort());
+  context.onStop(() => stopping.abort());
 
   const resumeThoseWithUpdates = gather<never>(async () => {
     if (waiting.size === 0) return;

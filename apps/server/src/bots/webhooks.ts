@@ -3,7 +3,7 @@ import { and, eq, exists, isNotNull, sql } from "drizzle-orm";
 import type { Context } from "../core/context";
 import { errorCode } from "../core/failures";
 import { gather } from "../people/gather";
-import { checkDestination } from "./address-guard";
+import { checkDestination, type AddressPolicy } from "./address-guard";
 import { bots, botUpdates, type BotRow } from "./tables";
 import { botIsRunning } from "./tokens";
 import { confirmUpdates, takeUpdates, type Update } from "./updates";
@@ -15,7 +15,10 @@ const LONGEST_RETRY_MS = 10 * 60_000;
 /** Picks up what a server that died, or restarted, left waiting. */
 const SWEEP_EVERY_MS = 30_000;
 
-const policyOf = ({ config, resolveHost }: Context) => ({ allowedHosts: config.webhookHosts, resolveHost });
+const policyOf = (context: Context): AddressPolicy => ({
+  allowedHosts: context.config.webhookHosts,
+  resolveHost: (hostname) => context.resolveHost(hostname),
+});
 
 /** Resolves to null if the webhook took the update, and otherwise to why not, in words for the bot's owner. */
 async function post(context: Context, bot: BotRow, update: Update, stopping: AbortSignal): Promise<string | null> {
@@ -104,7 +107,7 @@ export function createWebhooks(context: Context) {
   const startWhatIsDue = gather<never>(async () => {
     if (stopping.signal.aborted) return;
     for (const { userId } of await db.select({ userId: bots.userId }).from(bots).where(isDue())) {
-      deliveries.getOrInsertComputed(userId, deliver);
+      void deliveries.getOrInsertComputed(userId, deliver);
     }
   });
 

@@ -14,11 +14,12 @@ export const AVATAR_MIME = "image/webp";
 export const avatarFile = (key: string, size: keyof typeof SIDES): string => `avatars/${key}-${size}`;
 
 /** Stores both sizes, upright and without metadata, and returns their key. */
-export async function storeAvatar({ db, files, now }: Context, original: Uint8Array): Promise<string> {
+export async function storeAvatar(context: Context, original: Uint8Array): Promise<string> {
+  const { db, files } = context;
   const large = await renderSquare(original, SIDES.large);
   const small = await renderSquare(large.bytes, SIDES.small);
   const key = crypto.randomUUID();
-  await db.insert(avatarFiles).values({ key, createdAt: now() });
+  await db.insert(avatarFiles).values({ key, createdAt: context.now() });
   await files.write(avatarFile(key, "large"), large.bytes);
   await files.write(avatarFile(key, "small"), small.bytes);
   return key;
@@ -29,13 +30,14 @@ export async function removeAvatar(files: FileStore, key: string | null): Promis
 }
 
 /** Finishes any removal that a crash or a refused change left undone. */
-export async function sweepAvatars({ db, files, now }: Context): Promise<void> {
+export async function sweepAvatars(context: Context): Promise<void> {
+  const { db, files } = context;
   const unused = await db
     .select({ key: avatarFiles.key })
     .from(avatarFiles)
     .where(
       and(
-        lt(avatarFiles.createdAt, new Date(now().getTime() - UNCLAIMED_MS)),
+        lt(avatarFiles.createdAt, new Date(context.now().getTime() - UNCLAIMED_MS)),
         notExists(db.select().from(users).where(eq(users.avatarKey, avatarFiles.key))),
         notExists(db.select().from(chats).where(eq(chats.avatarKey, avatarFiles.key))),
       ),

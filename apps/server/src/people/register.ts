@@ -13,7 +13,7 @@ import { serveWatchers } from "./watchers";
 
 const TIDY_EVERY_MS = 3_600_000;
 
-export function registerPeople(context: Context, _messaging?: unknown): void {
+export function registerPeople(context: Context): void {
   serveOwnAccount(context);
   serveAvatars(context);
   serveDirectory(context);
