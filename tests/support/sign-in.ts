@@ -24,7 +24,7 @@ export class SignInSheet {
   }
 
   get error(): string | undefined {
-    return this.all(/role="alert"[^>]*>([^<]*)/g)[0];
+    return this.all(/role="alert">([^<]*)/g)[0];
   }
 
   get recoveryCodes(): string[] {

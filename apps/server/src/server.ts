@@ -5,6 +5,7 @@ import { createAuthenticator } from "./accounts/authenticator";
 import { createBroker } from "./core/broker";
 import { Cluster } from "./core/cluster";
 import type { Config } from "./core/config";
+import { watchConnections } from "./core/connection-watch";
 import type { Context } from "./core/context";
 import { createFileStore } from "./core/file-store";
 import { createHttp } from "./core/http";
@@ -12,6 +13,7 @@ import { SocketHub } from "./core/hub";
 import { JobRunner } from "./core/jobs";
 import { createEngine, listen } from "./core/listener";
 import { createLog } from "./core/log";
+import { serveMetrics } from "./core/metrics";
 import { createRateLimits } from "./core/rate-limits";
 import { scaleTiers, type RateTiers } from "./core/rate-tiers";
 import { serveWebApp } from "./core/web-app";
@@ -37,11 +39,9 @@ export interface RunningServer {
 
 const resolveByDns = async (hostname: string) => (await lookup(hostname, { all: true })).map(({ address }) => address);
 
-export async function startServer(config: Config, surroundings: Surroundings = {}): Promise<RunningServer> {
+/** Everything but the port and the jobs, which is all that an operator's command needs. `resources` comes to own it. */
+export async function assembleServer(resources: AsyncDisposableStack, config: Config, surroundings: Surroundings = {}) {
   const { now = () => new Date(), resolveHost = resolveByDns, logTo, rateTiers } = surroundings;
-  // Released in reverse order, at shutdown or when a later step fails.
-  await using resources = new AsyncDisposableStack();
-
   const log = createLog(config, logTo);
   const { db, pool, epoch } = resources.use(await openDatabase(config));
   const cluster = config.redisUrl ? resources.use(await Cluster.join(config.redisUrl, epoch, log)) : undefined;
@@ -74,6 +74,21 @@ export async function startServer(config: Config, surroundings: Surroundings = {
     onStop,
   };
 
+  return { context, authenticator, cluster, engine, features, hub, jobs };
+}
+
+export async function startServer(config: Config, surroundings?: Surroundings): Promise<RunningServer> {
+  // Released in reverse order, at shutdown or when a later step fails.
+  await using resources = new AsyncDisposableStack();
+  const { context, authenticator, cluster, engine, features, hub, jobs } = await assembleServer(
+    resources,
+    config,
+    surroundings,
+  );
+  const { db, http, log, pool } = context;
+
+  if (config.metrics) resources.use(serveMetrics(config.metrics, context, hub));
+  resources.use(watchConnections(hub, authenticator, cluster, log));
   http.app.get("/health", async (c) => {
     await db.execute(sql`SELECT 1`);
     return c.json({ status: "ok" });

@@ -32,6 +32,10 @@ export class SocketConnection implements Connection {
     void this.socket.leave(room);
   }
 
+  leaveChatRooms(): void {
+    for (const room of this.socket.rooms) if (room.startsWith("chat:")) void this.socket.leave(room);
+  }
+
   /** Answers a request through its callback. Without one, a send is acknowledged by an event, as is any refusal. */
   reply(event: string, args: unknown[], answer: Answer<unknown>): void {
     const callback = args.at(-1);

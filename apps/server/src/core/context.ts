@@ -89,6 +89,8 @@ export interface Hub {
   ): void;
   /** Runs for each new connection, which is already in its user's and device's rooms. `ready` follows. */
   onConnect(prepare: (connection: Connection) => void | Promise<void>): void;
+  /** Like `onConnect`, for joining chat rooms. It runs afresh if a join or leave from another server may have been lost. */
+  assignRooms(assign: (connection: Connection) => Promise<void>): void;
   onDisconnect(listener: (connection: Connection) => void): void;
   /** Does nothing if `to` is empty. `except` takes rooms and connection ids. */
   emit<N extends ServerEventName>(to: Room[], name: N, payload: ServerEvents[N], except?: string[]): void;

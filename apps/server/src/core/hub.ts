@@ -25,6 +25,7 @@ const HANDSHAKE_TIMEOUT_MS = 20_000;
 interface Handler {
   schema: z.ZodType;
   tier: RateTier | null;
+  count: number;
   handle(payload: unknown, connection: Connection): Promise<unknown>;
 }
 
@@ -44,6 +45,7 @@ export class SocketHub implements Hub {
   private readonly handlers = new Map<string, Handler>();
   private readonly preparations: Parameters<Hub["onConnect"]>[0][] = [];
   private readonly departures: Parameters<Hub["onDisconnect"]>[0][] = [];
+  private readonly roomAssigners: Parameters<Hub["assignRooms"]>[0][] = [];
   private readonly evictions;
   /** Kept for as long as a handshake can take, since one may have checked its session just before it ended. */
   private readonly justEvicted = new Set<DeviceId>();
@@ -83,11 +85,16 @@ export class SocketHub implements Hub {
     tier: RateTier | null,
     handle: (payload: RequestPayload<N>, connection: Connection) => Promise<RequestResult<N>>,
   ): void {
-    this.handlers.set(name, { schema: requestSchemas[name], tier, handle });
+    this.handlers.set(name, { schema: requestSchemas[name], tier, count: 0, handle });
   }
 
   onConnect(prepare: (connection: Connection) => void | Promise<void>): void {
     this.preparations.push(prepare);
+  }
+
+  assignRooms(assign: (connection: Connection) => Promise<void>): void {
+    this.roomAssigners.push(assign);
+    this.onConnect(assign);
   }
 
   onDisconnect(listener: (connection: Connection) => void): void {
@@ -118,6 +125,18 @@ export class SocketHub implements Hub {
   /** This server's own. */
   connections(): SocketConnection[] {
     return Array.from(this.io.sockets.sockets.values(), connectionOf);
+  }
+
+  /** Puts a connection's rooms right from the database, then has its device look for whatever it missed. */
+  async resynchronise(connection: SocketConnection): Promise<void> {
+    connection.leaveChatRooms();
+    for (const assign of this.roomAssigners) await assign(connection);
+    connection.emit("sync:check", {});
+  }
+
+  /** How many requests of each kind this server has taken. */
+  requestCounts(): [name: string, count: number][] {
+    return Array.from(this.handlers, ([name, { count }]) => [name, count]);
   }
 
   /** Answers the requests in flight and refuses new ones, then closes every connection. Devices reconnect by themselves. */
@@ -165,6 +184,7 @@ export class SocketHub implements Hub {
       if (this.inFlight.draining) throw unavailable();
       const handler = this.handlers.get(name);
       if (!handler) throw new Refusal("invalid_input", "There is no such event.");
+      handler.count++;
       if (handler.tier) await this.deps.limits.charge(handler.tier, connection.viewer.userId);
       const payload = parseInput(handler.schema, args[0]);
       if (!connection.hasProfile) await this.requireProfile(connection, name);

@@ -1,0 +1,143 @@
+import { createReadStream, createWriteStream, existsSync } from "node:fs";
+import { mkdir, readdir, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { createInterface } from "node:readline";
+import { pipeline } from "node:stream/promises";
+import { escapeIdentifier, type Pool, type PoolClient } from "pg";
+import { z } from "zod";
+import { OperatorError } from "../core/config";
+import type { Context, FileStore } from "../core/context";
+import { errorCode } from "../core/failures";
+import { folderStore } from "../core/file-store";
+
+// A backup is a folder of rows as JSON lines, and of files, so it restores into either database and either file store.
+
+const BATCH_ROWS = 1000;
+const manifestSchema = z.object({
+  format: z.literal(1),
+  schemaVersion: z.string(),
+  sequences: z.array(z.object({ name: z.string(), value: z.string() })),
+});
+
+type Stores = Pick<Context, "pool" | "files">;
+
+const manifestPath = (folder: string) => join(folder, "manifest.json");
+const rowsPath = (folder: string, table: string) => join(folder, "tables", `${table}.jsonl`);
+const filesIn = (folder: string) => folderStore(join(folder, "files"));
+
+async function inTransaction<Result>(pool: Pool, work: (client: PoolClient) => Promise<Result>): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query("BEGIN ISOLATION LEVEL REPEATABLE READ");
+    const result = await work(client);
+    await client.query("COMMIT");
+    return result;
+  } catch (error) {
+    await client.query("ROLLBACK");
+    throw error;
+  } finally {
+    client.release();
+  }
+}
+
+async function listTables(client: PoolClient) {
+  const { rows } = await client.query<{ name: string; columns: string }>(`
+    SELECT table_name AS name, string_agg(quote_ident(column_name), ', ') AS columns
+    FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
+    WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND is_generated = 'NEVER' GROUP BY table_name`);
+  return rows.map((table) => ({ ...table, quoted: escapeIdentifier(table.name) }));
+}
+
+async function schemaVersionOf(pool: Pool): Promise<string | undefined> {
+  const newest = "SELECT hash FROM drizzle.__drizzle_migrations ORDER BY created_at DESC LIMIT 1";
+  return (await pool.query<{ hash: string }>(newest)).rows[0]?.hash;
+}
+
+async function* linesOfTable(client: PoolClient, quoted: string, columns: string) {
+  await client.query(
+    `DECLARE dump CURSOR FOR SELECT row_to_json(t)::text AS line FROM (SELECT ${columns} FROM ${quoted}) t`,
+  );
+  for (;;) {
+    const { rows } = await client.query<{ line: string }>(`FETCH ${BATCH_ROWS} FROM dump`);
+    if (rows.length === 0) break;
+    // A line reader would also break at these two, which JSON leaves as they are.
+    const text = rows.map(({ line }) => `${line}\n`).join("");
+    yield text.replaceAll("\u2028", "\\u2028").replaceAll("\u2029", "\\u2029");
+  }
+  await client.query("CLOSE dump");
+}
+
+async function* batchesOfFile(path: string) {
+  let batch: string[] = [];
+  for await (const line of createInterface({ input: createReadStream(path) })) {
+    if (batch.push(line) < BATCH_ROWS) continue;
+    yield batch;
+    batch = [];
+  }
+  yield batch;
+}
+
+async function copyFiles(from: FileStore, to: FileStore): Promise<void> {
+  for await (const key of from.keys()) {
+    await to.write(key, from.open(key)).catch((error: unknown) => {
+      // Its message was deleted while the backup ran.
+      if (!["ENOENT", "NoSuchKey"].includes(errorCode(error) ?? "")) throw error;
+    });
+  }
+}
+
+export async function backUp({ pool, files }: Stores, folder: string): Promise<void> {
+  if (existsSync(folder) && (await readdir(folder)).length > 0) throw new OperatorError(`${folder} is not empty.`);
+  await mkdir(join(folder, "tables"), { recursive: true, mode: 0o700 });
+
+  const sequences = await inTransaction(pool, async (client) => {
+    for (const { name, quoted, columns } of await listTables(client)) {
+      await pipeline(linesOfTable(client, quoted, columns), createWriteStream(rowsPath(folder, name), { flush: true }));
+    }
+    const used = "SELECT sequencename AS name, last_value AS value FROM pg_sequences WHERE schemaname = 'public'";
+    return (await client.query(`${used} AND last_value IS NOT NULL`)).rows;
+  });
+  // After the rows, so that every file which they name has been written.
+  await copyFiles(files, filesIn(folder));
+  // Last, so that an interrupted backup cannot pass for a whole one.
+  const manifest = { format: 1, schemaVersion: await schemaVersionOf(pool), sequences };
+  await writeFile(manifestPath(folder), JSON.stringify(manifest), { flush: true });
+}
+
+/** Fills an empty installation and gives it a new epoch, which makes every device rebuild its replica. */
+export async function restore({ pool, files }: Stores, folder: string): Promise<void> {
+  const manifest = manifestSchema.safeParse(
+    await Bun.file(manifestPath(folder))
+      .json()
+      .catch(() => null),
+  ).data;
+  if (!manifest) throw new OperatorError(`${folder} holds no complete backup.`);
+  if (manifest.schemaVersion !== (await schemaVersionOf(pool))) {
+    throw new OperatorError("Another release made this backup. Restore it with that release, then upgrade.");
+  }
+  if ((await pool.query("SELECT FROM users LIMIT 1")).rowCount) {
+    throw new OperatorError("This installation has accounts. Restore into an empty DATA_DIR or database.");
+  }
+
+  await copyFiles(filesIn(folder), files);
+  await inTransaction(pool, async (client) => {
+    // Foreign keys are checked once at the end, so the tables can load in any order.
+    const { rows: foreignKeys } = await client.query<{ drop: string; add: string }>(`
+      SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname) AS drop,
+        format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) AS add
+      FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace`);
+    for (const { drop } of foreignKeys) await client.query(drop);
+
+    for (const { name, quoted, columns } of await listTables(client)) {
+      await client.query(`DELETE FROM ${quoted}`);
+      const insert = `INSERT INTO ${quoted} (${columns}) OVERRIDING SYSTEM VALUE
+        SELECT ${columns} FROM json_populate_recordset(NULL::${quoted}, $1)`;
+      for await (const lines of batchesOfFile(rowsPath(folder, name)))
+        await client.query(insert, [`[${lines.join()}]`]);
+    }
+
+    for (const { add } of foreignKeys) await client.query(add);
+    for (const { name, value } of manifest.sequences) await client.query("SELECT setval($1, $2)", [name, value]);
+    await client.query("UPDATE installation SET epoch = DEFAULT");
+  });
+}
