@@ -1,5 +1,7 @@
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-notifications", () => ({
+  PermissionStatus: { GRANTED: "granted" },
+  requestPermissionsAsync: jest.fn(),
   AndroidImportance: { HIGH: 6 },
   AndroidNotificationVisibility: { PRIVATE: 2 },
   setNotificationCategoryAsync: jest.fn(),
@@ -132,11 +134,19 @@ test("a response to an earlier account's alert, or with a broken target, is igno
 });
 
 test.each([
-  [{ granted: true }, "granted"],
-  [{ granted: false, status: "undetermined", canAskAgain: true }, "undecided"],
-  [{ granted: false, status: "denied", canAskAgain: false }, "denied"],
+  [{ status: "granted" }, "granted"],
+  [{ status: "undetermined", canAskAgain: true }, "undecided"],
+  [{ status: "denied", canAskAgain: false }, "denied"],
 ])("the permission %j is %s", async (status, expected) => {
   const { gateway, system } = await on("android");
   system.getPermissionsAsync.mockResolvedValue(status);
   expect(await gateway.permission()).toBe(expected);
+});
+
+test("one refusal on Android counts as denied, though the system would ask again", async () => {
+  const { gateway, system } = await on("android");
+  system.getPermissionsAsync.mockResolvedValue({ status: "denied", canAskAgain: true });
+  system.requestPermissionsAsync.mockResolvedValue({ status: "denied", canAskAgain: true });
+  const answers = [await gateway.permission(), await gateway.requestPermission(), await gateway.permission()];
+  expect(answers).toEqual(["undecided", "denied", "denied"]);
 });

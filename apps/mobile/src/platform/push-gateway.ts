@@ -6,11 +6,13 @@ import {
   type AlertResponse,
   type PushGateway,
 } from "@messenger/client";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Notifications from "expo-notifications";
 import * as TaskManager from "expo-task-manager";
 import { Platform } from "react-native";
 import { z } from "zod";
 
+const ASKED_KEY = "notification-permission-asked.v1";
 const ACTION_TASK = "alert-actions";
 /** The system lists an alert only a moment after it is handed over. Until then, missing does not mean dismissed. */
 const POSTING_MS = 2000;
@@ -44,13 +46,14 @@ function actionButtons(): Record<"manage" | "reply", Notifications.NotificationA
   return { manage, reply: [{ identifier: "reply", buttonTitle: "Reply", textInput, options }, ...manage] };
 }
 
-function toPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus, asked: boolean) {
-  return (granted ? "granted" : canAskAgain && !asked ? "undecided" : "denied") satisfies AlertPermission;
+/** Android answers alike before the first request and after one refusal, so we remember having asked. */
+async function toPermission(answer: Notifications.NotificationPermissionsStatus): Promise<AlertPermission> {
+  if (answer.status === Notifications.PermissionStatus.GRANTED) return "granted";
+  return answer.canAskAgain && (await AsyncStorage.getItem(ASKED_KEY)) === null ? "undecided" : "denied";
 }
 
 let token: string | null = null;
 let handler: ((response: AlertResponse) => Promise<void>) | null = null;
-let asked = false;
 let zeroBadgeOwed = false;
 const justPosted = new Map<string, { alert: Alert; at: number }>();
 /** One response can come through the task, the listener and the launch. It is acted on once. */
@@ -160,12 +163,12 @@ export const pushGateway: PushGateway = {
     return showing;
   },
 
-  permission: async () => toPermission(await Notifications.getPermissionsAsync(), asked),
+  permission: async () => toPermission(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
     const status = await Notifications.requestPermissionsAsync();
-    asked = true;
-    return toPermission(status, asked);
+    await AsyncStorage.setItem(ASKED_KEY, "yes");
+    return toPermission(status);
   },
 };
 

@@ -116,7 +116,7 @@ export class Reconciler {
     this.isDue = false;
     const wasInformed = this.isInformed();
 
-    await surfaces.look();
+    await surfaces.look().catch(this.parts.onError);
     if (everything) {
       // The tray may hold an alert for a chat that is gone.
       const inTray = surfaces.trayIds().flatMap((id) => chatIdSchema.safeParse(id).data ?? []);
