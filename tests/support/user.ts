@@ -25,7 +25,7 @@ export async function callEndpoint<E extends Endpoint>(
   const { params = {}, query = {}, body } = (input ?? {}) as Record<string, Record<string, unknown> | undefined>;
   const path = endpoint.path.replace(/{(\w+)}/g, (_, name) => encodeURIComponent(String(params[name])));
   const given = Object.entries(query).filter(([, value]) => value !== undefined);
-  const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)]));
+  const search = new URLSearchParams(given.map(([name, value]): [string, string] => [name, String(value)]));
   const response = await send(`${path}?${search}`, {
     method: endpoint.method.toUpperCase(),
     headers: { "Content-Type": "application/json" },
@@ -62,7 +62,7 @@ export class TestSocket {
 
   /** Emits a request and returns its result. A refusal is thrown as a `Refusal`. */
   async request<N extends RequestName>(name: N, payload: RequestInput<N>): Promise<RequestResult<N>> {
-    const answer: Answer<RequestResult<N>> = await this.socket.emitWithAck(name, payload);
+    const answer: Answer<RequestResult<N>> = await this.socket.emitWithAck(name as string, payload);
     if (!answer.ok) throw new Refusal(answer.error.code, answer.error.message, answer.error.retryAfterMs);
     return answer.data;
   }

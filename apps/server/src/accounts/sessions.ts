@@ -35,14 +35,23 @@ export async function issueSession(
     .setIssuedAt(at)
     .sign(randomBytes(32));
 
-  await db.insert(devices).values({ id: deviceId, userId, ...device, lastActiveAt: at });
-  await db.insert(sessions).values({
-    id: sessionId,
-    deviceId,
-    tokenHash: digest(token),
-    downloadTokenHash: digest(downloadTokenOf(token)),
-    createdAt: at,
-  });
+  // One statement, because the sweep removes any device that it finds without a session.
+  const newDevice = db.$with("device").as(
+    db
+      .insert(devices)
+      .values({ id: deviceId, userId, ...device, lastActiveAt: at })
+      .returning({ id: devices.id }),
+  );
+  await db
+    .with(newDevice)
+    .insert(sessions)
+    .values({
+      id: sessionId,
+      deviceId,
+      tokenHash: digest(token),
+      downloadTokenHash: digest(downloadTokenOf(token)),
+      createdAt: at,
+    });
   return { token, userId, deviceId, sessionId };
 }
 

@@ -1,0 +1,13 @@
+#!/usr/bin/env node
+// npm starts commands with Node. The server runs on the Bun that this package depends on.
+import { spawn } from "node:child_process";
+import { createRequire } from "node:module";
+import { fileURLToPath } from "node:url";
+
+const require = createRequire(import.meta.url);
+const bun = require.resolve(`bun/${require("bun/package.json").bin.bun}`);
+const main = fileURLToPath(new URL("../dist/server/src/main.js", import.meta.url));
+
+const child = spawn(bun, [main, ...process.argv.slice(2)], { stdio: "inherit" });
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => child.kill(signal));
+child.on("exit", (code) => process.exit(code ?? 1));
