@@ -4,17 +4,18 @@ import type { UseMessageField } from "./message-field.types";
 /** Safari ends a composition before its Enter arrives, and marks that key only by this code. */
 const COMPOSING_KEY_CODE = 229;
 
+function fitHeight(area: unknown, text: string) {
+  if (!(area instanceof HTMLTextAreaElement) || !area.parentElement) return;
+  // Measuring collapses the field. Its parent keeps the height meanwhile, or the list above would scroll.
+  const parent = area.parentElement.style;
+  parent.minHeight = `${area.offsetHeight}px`;
+  area.style.height = "auto";
+  if (text && area.scrollHeight) area.style.height = `${area.scrollHeight}px`;
+  parent.minHeight = "";
+}
+
 export const useMessageField: UseMessageField = (field, { text, onEnter, onEscape }) => {
-  useLayoutEffect(() => {
-    const area: unknown = field.current;
-    if (!(area instanceof HTMLTextAreaElement) || !area.parentElement) return;
-    // Measuring collapses the field. Its parent keeps the height meanwhile, or the list above would scroll.
-    const parent = area.parentElement.style;
-    parent.minHeight = `${area.offsetHeight}px`;
-    area.style.height = "auto";
-    if (text && area.scrollHeight) area.style.height = `${area.scrollHeight}px`;
-    parent.minHeight = "";
-  }, [field, text]);
+  useLayoutEffect(() => fitHeight(field.current, text), [field, text]);
 
   return {
     numberOfLines: 1,

@@ -5,6 +5,7 @@ import { useCallback, useEffect, useLayoutEffect, useState } from "react";
 import { useAccount, useAccountState } from "../../account";
 import { useParams, useStack } from "../../navigation";
 import { EmptyState, LoadingState, Screen } from "../../ui";
+import { useCaptureGuard } from "../secret/useCaptureGuard";
 import { ChatFooter } from "./bars/ChatFooter";
 import { ChatHeader } from "./bars/ChatHeader";
 import { PinnedBar } from "./bars/PinnedBar";
@@ -31,6 +32,7 @@ function OpenChat({ opened }: { opened: Chat }) {
   const [conversation] = useState(() => createConversation(account, opened));
   const { chatId, reader } = conversation;
 
+  useCaptureGuard(chatId);
   useEffect(() => reader.attach(), [reader]);
 
   // Opening the same message again gives new parameters, and so a new jump.

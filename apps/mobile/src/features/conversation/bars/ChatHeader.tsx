@@ -1,10 +1,13 @@
-import { chatTitle, personName, type AccountState, type Chat } from "@messenger/client";
+import { chatTitle, isMuted, personName, type AccountState, type Chat } from "@messenger/client";
 import { isDirect } from "@messenger/contract";
+import Bell from "lucide-react-native/icons/bell";
+import BellOff from "lucide-react-native/icons/bell-off";
 import Lock from "lucide-react-native/icons/lock";
 import { useWatchProfiles } from "../../../account";
 import { useStack } from "../../../navigation";
-import { ChatAvatar, formatMemberCount, formatPresence, Icon } from "../../../ui";
+import { ChatAvatar, formatMemberCount, formatPresence, Icon, IconButton } from "../../../ui";
 import { Header } from "../../../ui/Header";
+import { useMuteSheet } from "../../notifications/useMuteSheet";
 import { useChatState, useConversation } from "../context";
 
 function describeActivity({ info, peerId }: Chat, { typing, profiles }: AccountState): string | undefined {
@@ -19,13 +22,15 @@ function describeActivity({ info, peerId }: Chat, { typing, profiles }: AccountS
 
 export function ChatHeader() {
   const stack = useStack();
-  const { chatId } = useConversation();
-  const { info, peerId, title, subtitle, typist } = useChatState((chat, state) => ({
+  const showMuteSheet = useMuteSheet();
+  const { account, chatId } = useConversation();
+  const { info, peerId, title, subtitle, typist, muted } = useChatState((chat, state) => ({
     info: chat.info,
     peerId: chat.peerId,
     title: chatTitle(chat, state.profiles),
     subtitle: describeActivity(chat, state),
     typist: state.typing[chatId]?.[0],
+    muted: isMuted(chat, state.me.settings.notifications, account.now()),
   }));
   useWatchProfiles(typist ? [typist] : []);
 
@@ -41,6 +46,15 @@ export function ChatHeader() {
       subtitle={subtitle}
       leading={<ChatAvatar chat={{ info, peerId }} size={36} />}
       titleIcon={info.type === "secret" && <Icon icon={Lock} size={14} color="success" label="Secret chat" />}
+      actions={
+        <IconButton
+          icon={muted ? BellOff : Bell}
+          iconSize={20}
+          color="muted"
+          label={muted ? "Muted" : "Mute"}
+          onPress={() => showMuteSheet(chatId)}
+        />
+      }
       onPressTitle={openDetails}
     />
   );

@@ -7,10 +7,11 @@ import { TextInput, View, type TextInputInstance } from "react-native";
 import { useMessageField } from "../../../platform/message-field";
 import { radius, size, space, themedStyles, typography, useTheme } from "../../../theme";
 import { Icon, IconButton, showMenu, Text, Touchable } from "../../../ui";
+import { CommandMenu } from "../../bots/CommandMenu";
 import { AttachButton } from "../../media/AttachButton";
 import { AttachmentStrip } from "../../media/AttachmentStrip";
 import { VoiceRecorder } from "../../media/VoiceRecorder";
-import { useChatState } from "../context";
+import { useChatState, useConversation } from "../context";
 import { Excerpt } from "../rows/Quote";
 import { completeMention, mentionAt } from "./mention-query";
 import { MentionSuggestions, useMentionSuggestions } from "./MentionSuggestions";
@@ -19,6 +20,7 @@ import { useComposer } from "./useComposer";
 export function Composer() {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { chatId } = useConversation();
   const chatType = useChatState(({ info }) => info.type);
   const composer = useComposer();
   const { text, file, subject, problem, hasContent, type, clearSubject, submit, sendNow } = composer;
@@ -100,6 +102,7 @@ export function Composer() {
               {...fieldProps}
             />
           </View>
+          {!editing && <CommandMenu chatId={chatId} />}
         </View>
         {hasContent || editing ? (
           <Touchable

@@ -33,7 +33,7 @@ function usePickedFile() {
 
 /** What is being written. An edit has its own text, so the draft waits untouched beneath it. */
 export function useComposer() {
-  const { account, chatId, reader, subject: subjectStore } = useConversation();
+  const { account, chatId, subject: subjectStore } = useConversation();
   const subject = useStore(subjectStore);
   const [draft, setDraft] = useState(() => account.store.getState().drafts[chatId] ?? "");
   const [rewrite, setRewrite] = useState<{ of: Subject; text: string }>();
@@ -60,7 +60,6 @@ export function useComposer() {
   /** Sends as an answer to the message being replied to, if there is one. */
   function send(content: Omit<Draft, "replyToSeq">) {
     clearSubject();
-    reader.followOwnMessage();
     return account.messages.send(chatId, {
       ...content,
       replyToSeq: subject?.mode === "reply" ? subject.seq : undefined,
@@ -100,7 +99,7 @@ export function useComposer() {
     forgetFile: () => hold(undefined),
     clearSubject,
     submit: (silent?: boolean) => void submit(silent),
-    /** Sends a recording or a command, and leaves the draft alone. */
+    /** Sends a recording, and leaves the draft alone. */
     sendNow: (content: Pick<Draft, "text" | "file">) => void send(content).catch(showError),
   };
 }

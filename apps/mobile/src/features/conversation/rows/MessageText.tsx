@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { themedStyles } from "../../../theme";
-import { showError, Text } from "../../../ui";
+import { Text } from "../../../ui";
 import { useConversation } from "../context";
-import { followLink, followMention } from "./follow";
+import { follow } from "./follow";
 import { findSpans, type Span } from "./spans";
 
 export function MessageText({ text, edited }: { text: string; edited?: boolean }) {
@@ -26,12 +26,10 @@ function Tappable({ span }: { span: Exclude<Span, { kind: "plain" }> }) {
   const styles = useStyles();
   const { account } = useConversation();
   const isLink = span.kind === "link";
-  const follow = () =>
-    void (isLink ? followLink(account, span.url) : followMention(account, span.username)).catch(showError);
   const namesMe = !isLink && span.username === account.store.getState().me.username;
   return (
     <Text
-      {...linkProps(follow)}
+      {...linkProps(() => follow(span, account.serverUrl))}
       variant="message"
       color={namesMe ? "text" : "accent"}
       weight={isLink ? undefined : "600"}
@@ -43,10 +41,10 @@ function Tappable({ span }: { span: Exclude<Span, { kind: "plain" }> }) {
 }
 
 /** In a browser, text that plays a link takes the focus but not the Enter key. */
-const linkProps = (follow: () => void) => ({
+const linkProps = (open: () => void) => ({
   role: "link" as const,
-  onPress: follow,
-  onKeyDown: ({ key }: { key: string }) => key === "Enter" && follow(),
+  onPress: open,
+  onKeyDown: ({ key }: { key: string }) => key === "Enter" && open(),
 });
 
 const useStyles = themedStyles((colors) => ({

@@ -94,9 +94,6 @@ export function createReader(account: Account, chatId: ChatId, onProblem: (probl
 
     goToLatest: () => arrive({ centre: null, destination: { to: "latest" } }),
 
-    /** Writing shows that the reader has caught up, so the divider goes too. */
-    followOwnMessage: () => arrive({ centre: null, destination: { to: "latest" }, unreadAfter: null }),
-
     see({ seqs, atEnd }: Sight, reachesLatest: boolean) {
       seenSeq = seqs.at(-1) ?? 0;
       const { centre } = store.getState();
@@ -112,6 +109,10 @@ export function createReader(account: Account, chatId: ChatId, onProblem: (probl
     /** Follows the account until the returned function is called. */
     attach: () =>
       account.store.subscribe((state, previous) => {
+        const pendingIn = ({ chats }: AccountState) => chats[chatId]?.pending.length ?? 0;
+        // Writing leads to the latest message. It shows that the reader has caught up, so the divider goes too.
+        if (pendingIn(state) > pendingIn(previous))
+          arrive({ centre: null, destination: { to: "latest" }, unreadAfter: null });
         if (!isWatching(state)) return;
         const unreadIn = ({ chats }: AccountState) => chats[chatId]?.unread.length ?? 0;
         const cameBack = !isWatching(previous);
