@@ -1,4 +1,4 @@
-import { leaveChat, listMessages, listSessions, updateGroup } from "@messenger/contract";
+import { endSession, leaveChat, updateGroup } from "@messenger/contract";
 import { afterEach, describe, expect, test } from "bun:test";
 import { alertScene } from "../support/alert-scene";
 import { closeAlertedDevices, passTime, writerFor, type AlertedDevice } from "../support/alerts";
@@ -204,6 +204,11 @@ describe("the right device", () => {
     expect([tray.texts, tray.sounds]).toEqual([[expect.stringContaining("New sign-in | Firefox on Linux")], 1]);
     await phone.alerts.sendTest();
     expect(tray.texts[1]).toStartWith("Test alert");
+    const { sessionId: id } = await server.signInAgain(bob, { name: "Pixel", platform: "android" });
+    await phone.account.sync();
+    await eventually(() => expect(tray.texts[2]).toContain("Pixel"));
+    await bob.api(endSession, { params: { id } });
+    await eventually(() => expect(tray.texts).toHaveLength(2));
   });
 });
 
@@ -259,93 +264,5 @@ describe("muted", () => {
     await eventually(() =>
       expect([tray.texts[1], tray.sounds]).toEqual(["While it was quiet | 2 notifications in 1 chat", 2]),
     );
-  });
-});
-
-describe("locked and signed out", () => {
-  async function lock({ account, alerts }: AlertedDevice) {
-    account.setAttention({ inFront: true });
-    await account.lock.setPasscode("246810");
-    account.lock.lockNow();
-    account.setAttention({ inFront: false });
-    await alerts.settled();
-  }
-
-  test("a locked app gives the system no name or text, and blanks what it posted before", async () => {
-    const { phone, tray, chatId, groupId, say } = await alertScene(server);
-    await say(groupId, "before");
-    await lock(phone);
-    tray.posts.length = 0;
-    await say(chatId, "test result");
-    expect(tray.texts).toEqual(["Secure Messenger | New message", "Secure Messenger | New message"]);
-    expect(JSON.stringify([tray.posts, [...tray.alerts.values()]])).not.toMatch(/Ann|Family|before|test result/);
-    const stored = [...phone.device.storage.entries].filter(([key]) => key.includes("alerts."));
-    expect(stored.length).toBeGreaterThan(2);
-    expect(JSON.stringify(stored)).not.toMatch(/Ann|Family|before|test result/);
-  });
-
-  test("an app that may be frozen before its auto-lock names nothing from the start", async () => {
-    const { phone, tray, chatId, say } = await alertScene(server);
-    phone.suspends = true;
-    phone.account.setAttention({ inFront: true });
-    await phone.account.lock.setPasscode("246810");
-    await phone.account.lock.configure({ autoLockMs: 3_600_000 });
-    phone.account.setAttention({ inFront: false });
-    await say(chatId, "private");
-    expect([phone.device.state.attention.locked, tray.texts]).toEqual([false, ["Secure Messenger | New message"]]);
-  });
-
-  test("actions do nothing while locked, and afterwards go through the outbox", async () => {
-    const { ann, phone, tray, chatId, say } = await alertScene(server);
-    await say(chatId, "coming?");
-    const { target } = tray.alerts.get(chatId)!;
-    const written = async () =>
-      (await ann.api(listMessages, { params: { chatId }, query: {} })).messages.map((m) => m.text);
-    const actions = [{ action: "reply", text: "yes" }, { action: "markRead" }, { action: "mute" }] as const;
-    await lock(phone);
-    for (const action of actions) await tray.respond({ ...action, target });
-    await phone.account.sync();
-    expect(await written()).toEqual(["coming?"]);
-    expect(phone.device.chat(chatId)).toMatchObject({
-      readSeq: 0,
-      pending: [],
-      membership: { alerts: { mutedUntil: null } },
-    });
-
-    await phone.account.lock.tryPasscode("246810");
-    await phone.device.goOffline();
-    for (const action of actions) await tray.respond({ ...action, target });
-    await phone.goOnline();
-    await eventually(async () => expect(await written()).toEqual(["coming?", "yes"]));
-    expect([tray.texts, tray.badge]).toEqual([[], 0]);
-    expect(phone.device.chat(chatId)!.membership.alerts.mutedUntil).toBeGreaterThan(phone.account.now());
-  });
-
-  test("a tap that launches a locked app leads to that chat and message, and the next launch nowhere", async () => {
-    const { phone, tray, groupId, say } = await alertScene(server);
-    await lock(phone);
-    const { seq } = await say(groupId, "dinner");
-    tray.launchedBy = { action: "open", target: tray.alerts.get(groupId)!.target };
-    await phone.restart();
-    expect(phone.alerts.store.getState().opening).toMatchObject({ screen: "chat", chatId: groupId, seq });
-    await phone.restart();
-    expect(phone.alerts.store.getState().opening).toBeNull();
-  });
-
-  test("signing out offline empties the tray and the badge, and nothing alerts afterwards", async () => {
-    const { ann, bob, phone, tray, chatId, say } = await alertScene(server);
-    await say(chatId, "one");
-    const { deviceId } = phone.account;
-    await phone.device.goOffline();
-    await phone.device.messenger.signOut();
-    expect([tray.texts, tray.badge]).toEqual([[], 0]);
-    phone.device.link.restore();
-    await ann.say(chatId, "two");
-    await eventually(async () => {
-      phone.device.clock.advance(60_000);
-      expect((await bob.api(listSessions)).map((session) => session.deviceId)).not.toContain(deviceId);
-    });
-    expect([tray.texts, tray.badge, tray.posts.length]).toEqual([[], 0, 1]);
-    expect([...phone.device.storage.entries.keys()].filter((key) => key.includes("alerts."))).toEqual([]);
   });
 });

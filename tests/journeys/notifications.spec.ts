@@ -69,6 +69,7 @@ test("a notification follows its messages, the title counts, and a click opens t
   const group = await ann.api(createGroup, { body: { type: "group", title: "Family", userIds: [bob.id] } });
   await say(group.chatId, "Dinner is at seven, don't be late");
   await expect(page.getByRole("status", { name: "New notification" })).toContainText("Ann: Dinner is at seven");
+  await shot(page, "alert-banner");
   await button(page, "Open notification").click();
   await expect(page).toHaveURL(new RegExp(group.chatId));
   expect(await tray.texts()).toEqual([]);
@@ -178,4 +179,36 @@ test("permission is offered after the first chat, and a refusal shows in Setting
   await context.grantPermissions(["notifications"]);
   await setInFront(page, true);
   await expect(button(page, "Open system settings")).toBeHidden();
+});
+
+test("an alert clicked while locked names nothing, and opens its chat after unlocking", async ({
+  server,
+  newPerson,
+}) => {
+  const bob = await newPerson("Bob", { permissions: ["notifications"] });
+  const { page } = bob;
+  const ann = await server.createUser("Ann");
+  const { socket, say } = await writerFor(ann);
+  async function enterPasscode(submit: string) {
+    await page.getByLabel("Passcode", { exact: true }).fill("246810");
+    await page.getByRole("button", { name: submit, exact: true }).click();
+  }
+  await page.goto("/settings/lock");
+  await button(page, "Set a passcode").click();
+  await enterPasscode("Next");
+  await enterPasscode("Set passcode");
+  await button(page, "Lock now").click();
+
+  const tray = await watchTray(page);
+  const { chatId } = await ann.api(createGroup, { body: { type: "group", title: "Family", userIds: [bob.id] } });
+  await say(chatId, "test result");
+  await expect.poll(tray.texts).toEqual(["Secure Messenger | 2 new notifications"]);
+  await tray.click(chatId);
+  await expect(page.getByText("test result").filter({ visible: true })).toHaveCount(0);
+  await expect(page).toHaveTitle("(1) Secure Messenger");
+  await enterPasscode("Unlock");
+  await expect(page.getByText("test result").filter({ visible: true })).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(chatId));
+  await expect(page).toHaveTitle("Secure Messenger");
+  socket.close();
 });

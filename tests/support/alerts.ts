@@ -130,7 +130,8 @@ export async function closeAlertedDevices(): Promise<void> {
 export async function writerFor(user: TestUser) {
   const socket = await user.connect();
   return {
-    ...user,
+    id: user.id,
+    api: user.api,
     socket,
     say: (chatId: ChatId, text: string, more: Partial<Send> = {}) =>
       socket.request("message:send", { chatId, text, clientId: crypto.randomUUID(), ...more }),

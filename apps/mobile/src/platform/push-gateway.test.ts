@@ -19,7 +19,7 @@ jest.mock("expo-notifications", () => ({
 
 const chatId = "11111111-1111-4111-8111-111111111111";
 const target = { screen: "chat", chatId, seq: 3, upToSeq: 4 };
-const alert = { id: chatId, channel: "groups", title: "Family", body: "Ann: hi", actions: "reply", target };
+const familyAlert = { id: chatId, channel: "groups", title: "Family", body: "Ann: hi", actions: "reply", target };
 const data = { token: "device-1", target, actions: "reply" };
 const responseOf = (actionIdentifier, content = { data }, userText?) => ({
   actionIdentifier,
@@ -71,7 +71,7 @@ test.each([
   ["update", false, "passive"],
 ])("a %s alert replaces its chat's notification", async (manner, sound, interruptionLevel) => {
   const { gateway, system } = await on("android");
-  await gateway.show(alert, manner);
+  await gateway.show(familyAlert, manner);
   expect(system.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: chatId,
     content: { title: "Family", body: "Ann: hi", data, sound, interruptionLevel, categoryIdentifier: "reply" },
@@ -81,7 +81,7 @@ test.each([
 
 test("a locked app's alert has no buttons", async () => {
   const { gateway, system } = await on("ios");
-  await gateway.show({ ...alert, actions: "none" }, "update");
+  await gateway.show({ ...familyAlert, actions: "none" }, "update");
   expect(system.scheduleNotificationAsync.mock.calls[0][0].content).not.toHaveProperty("categoryIdentifier");
 });
 
@@ -90,7 +90,7 @@ test("an alert counts as dismissed only once the system has had time to list it,
   system.getPresentedNotificationsAsync.mockResolvedValue([
     { request: { identifier: "service", content: { data: {} } } },
   ]);
-  await gateway.show(alert, "sound");
+  await gateway.show(familyAlert, "sound");
   expect([...(await gateway.showing()).keys()]).toEqual([chatId]);
   jest.advanceTimersByTime(3000);
   expect((await gateway.showing()).size).toBe(0);
@@ -98,7 +98,7 @@ test("an alert counts as dismissed only once the system has had time to list it,
 
 test("zeroing Android's badge, which empties the tray, waits until nothing is in it", async () => {
   const { gateway, system } = await on("android");
-  await gateway.show(alert, "sound");
+  await gateway.show(familyAlert, "sound");
   await gateway.setBadge(0);
   expect(system.setBadgeCountAsync).not.toHaveBeenCalled();
   await gateway.withdraw(chatId);

@@ -11,8 +11,8 @@ const MUTE_ACTION_MS = 60 * 60_000;
 export interface AlertsOptions {
   gateway: PushGateway;
   /** Whether the system may freeze the app once it is not in front, so that no timer of ours can run. */
-  mayBeSuspended(): boolean;
-  onError(error: unknown): void;
+  mayBeSuspended: () => boolean;
+  onError: (error: unknown) => void;
 }
 
 /** One account's alerts on this device. They run with or without a screen, until sign-out or `stop`. */

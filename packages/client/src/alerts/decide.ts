@@ -13,17 +13,20 @@ const OTHER_DEVICE_WAIT_MS = 29_000;
 export const OUTCOMES = ["sound", "silent", "banner", "wait", "hold", "drop"] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-export const REASONS = [
-  // Why it was shown.
-  ...["message", "mention", "keyword", "reaction", "pin", "added", "breaksQuiet", "quietEnded", "signIn", "test"],
-  // Why without a sound.
-  ...["soundOff", "sentSilently", "burst", "catchUp"],
-  // Why not yet.
-  ...["paused", "quietHours", "otherDevice"],
-  // Why not at all.
-  ...["deleted", "onScreen", "readElsewhere", "blocked", "request", "deviceOff", "noPermission"],
-  ...["chatMuted", "kindMuted", "chatMentionsOnly", "kindMentionsOnly", "reactionsOff", "pinsOff"],
+const SHOWN_FOR = ["message", "mention", "keyword", "reaction", "pin", "added", "breaksQuiet"] as const;
+const NOTICES = ["quietEnded", "signIn", "test"] as const;
+const SILENCED_BY = ["soundOff", "sentSilently", "burst", "catchUp"] as const;
+const PUT_OFF_BY = ["paused", "quietHours", "otherDevice"] as const;
+const NOT_WANTED = ["deleted", "onScreen", "readElsewhere", "blocked", "request", "deviceOff", "noPermission"] as const;
+const TURNED_OFF = [
+  "chatMuted",
+  "kindMuted",
+  "chatMentionsOnly",
+  "kindMentionsOnly",
+  "reactionsOff",
+  "pinsOff",
 ] as const;
+export const REASONS = [...SHOWN_FOR, ...NOTICES, ...SILENCED_BY, ...PUT_OFF_BY, ...NOT_WANTED, ...TURNED_OFF] as const;
 export type Reason = (typeof REASONS)[number];
 
 export interface Decision {

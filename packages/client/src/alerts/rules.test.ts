@@ -76,7 +76,12 @@ function scene({ event, message, alerts, membership, settings, type = "group", .
       settings: { ...DEFAULT_NOTIFICATION_SETTINGS, ...settings },
       relations: {},
       attention: { inFront: false, locked: false, openChatId: null },
-      ...{ enabled: true, sound: true, permitted: true, soundedAt: 0, waitingSince: NOW, ...rest },
+      enabled: true,
+      sound: true,
+      permitted: true,
+      soundedAt: 0,
+      waitingSince: NOW,
+      ...rest,
     },
   ];
 }

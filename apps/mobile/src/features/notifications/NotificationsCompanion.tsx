@@ -27,10 +27,11 @@ export function NotificationsCompanion() {
   const keepsConnection = useAlertsState(({ preferences }) => preferences.stayConnected);
 
   useEffect(() => {
-    if (!opening || locked) return;
+    // Under the lock too, so that unlocking shows this chat and never the one from before.
+    if (!opening) return;
     alerts.markOpened();
     open(opening);
-  }, [alerts, opening, locked]);
+  }, [alerts, opening]);
 
   useEffect(() => {
     if (isOn === null || !inFront) return;
