@@ -37,7 +37,8 @@ const prepare = (db: Queryable) =>
         where ${audienceExceptions.ownerId} = ${subjectId} and ${audienceExceptions.otherId} = ${viewerId})`,
     })
     .from(
-      sql`unnest(${sql.placeholder("subjectIds")}::uuid[], ${sql.placeholder("viewerIds")}::uuid[])
+      // The subqueries hide the lists' length from the planner, which would otherwise plan each short list anew.
+      sql`unnest((select ${sql.placeholder("subjectIds")}::uuid[]), (select ${sql.placeholder("viewerIds")}::uuid[]))
         with ordinality as pair(subject_id, viewer_id, position)`,
     )
     .leftJoin(users, eq(users.id, subjectId))
