@@ -1,41 +1,21 @@
 import { badgeCount } from "@messenger/client";
-import {
-  createGroup,
-  endSession,
-  LIMITS,
-  listSessions,
-  openChat,
-  removeMember,
-  type ChatId,
-} from "@messenger/contract";
+import { createGroup, LIMITS, removeMember, updateGroup, updateMembership } from "@messenger/contract";
 import { afterEach, describe, expect, test } from "bun:test";
 import { eq, gt, and } from "drizzle-orm";
-import { readdir } from "node:fs/promises";
 import { chats } from "../../apps/server/src/chats/tables";
 import { installation } from "../../apps/server/src/core/tables";
 import { messages } from "../../apps/server/src/messages/tables";
 import { closeDevices, startDevice, type TestDevice } from "../support/device";
+import { conversationWithDevice, shows } from "../support/device-scenes";
 import { expectToMatchServer } from "../support/device-truth";
 import { eventually, useTestServer, type TestUser } from "../support/server";
 
 const server = await useTestServer();
 afterEach(closeDevices);
 
-/** Alice writes from a bare socket, and Bob has the device under test. */
-async function conversation() {
-  const [alice, bob] = [await server.createUser("Alice"), await server.createUser("Bob")];
-  const { chatId } = await alice.api(openChat, { body: { userId: bob.id } });
-  const [socket, b] = await Promise.all([alice.connect(), startDevice(bob)]);
-  const say = (text: string, to = chatId) =>
-    socket.request("message:send", { chatId: to, text, clientId: crypto.randomUUID() });
-  const sayMany = (count: number) => Promise.all(Array.from({ length: count }, (_, index) => say(`number ${index}`)));
-  const erase = (seq: number) => socket.request("message:delete", { chatId, seq, scope: "everyone" });
-  return { alice, bob, b, chatId, socket, say, sayMany, erase };
-}
+const conversation = () => conversationWithDevice(server);
 
 const settles = (device: TestDevice, user: TestUser) => eventually(() => expectToMatchServer(device, user));
-const shows = (device: TestDevice, chatId: ChatId, texts: (string | null)[]) =>
-  eventually(() => expect(device.texts(chatId)).toEqual(texts));
 const everythingStored = (device: TestDevice) => [...device.storage.entries, ...device.secrets.entries].join();
 
 describe("catching up", () => {
@@ -64,6 +44,30 @@ describe("catching up", () => {
     await Promise.all([b.link.next("event", "message:new", "drop"), say("lost last")]);
     b.clock.advance(120_000);
     await shows(b, chatId, ["first", "lost", "after the gap", "lost last"]);
+  });
+
+  test("every other kind of lost event is found by comparing too", async () => {
+    const { alice, bob, b, chatId, socket, say } = await conversation();
+    const group = await alice.api(createGroup, { body: { type: "group", title: "Team", userIds: [bob.id] } });
+    const otherDevice = await (await server.signInAgain(bob)).connect();
+    await say("to read");
+    await otherDevice.request("message:send", { chatId, text: "to be read", clientId: "mine" });
+    await say("to read later");
+    await settles(b, bob);
+    b.link.judge = ({ kind }) => (kind === "event" ? "drop" : "pass");
+
+    const lostEvents = {
+      "message:delivered": () => socket.request("message:delivered", { chatId, seq: 2 }),
+      "message:read": () => socket.request("message:read", { chatId, seq: 2 }),
+      "chat:read": () => otherDevice.request("message:read", { chatId, seq: 3 }),
+      "chat:update": () => alice.api(updateGroup, { params: group, body: { description: "New" } }),
+      "account:update": () => bob.api(updateMembership, { params: { chatId }, body: { pinned: true } }),
+    };
+    for (const [lost, cause] of Object.entries(lostEvents)) {
+      await Promise.all([b.link.next("event", lost, "drop"), cause()]);
+      await b.account.sync();
+      await expectToMatchServer(b, bob);
+    }
   });
 
   test("a device that is far behind drops its history, text since deleted included, and takes the newest page", async () => {
@@ -225,65 +229,5 @@ describe("the store", () => {
     await eventually(() => b.state.profiles[alice.id].online);
     await b.goOffline();
     expect(b.state.profiles[alice.id].online).toBe(false);
-  });
-});
-
-describe("leaving a device", () => {
-  test.each(["online", "offline"])(
-    "a session ended while the device is %s wipes it and shows Sign-in",
-    async (when) => {
-      const { bob, b, chatId, say } = await conversation();
-      await say("before");
-      await shows(b, chatId, ["before"]);
-      await b.restart("quit");
-      await b.caughtUp();
-      if (when === "offline") await b.goOffline();
-
-      const other = await server.signInAgain(bob);
-      const { id } = (await other.api(listSessions)).find(({ current }) => !current)!;
-      await other.api(endSession, { params: { id } });
-      await say("straight after");
-      b.link.restore();
-
-      await eventually(() =>
-        expect(b.messenger.session.getState()).toMatchObject({ status: "signedOut", reason: "sessionEnded" }),
-      );
-      expect(JSON.stringify(b.link.packets)).not.toContain("straight after");
-      expect([...b.storage.entries.keys(), ...b.secrets.entries.keys()]).toEqual(["last-server"]);
-    },
-  );
-
-  test("signing out offline wipes at once, and revokes the session when the network returns", async () => {
-    const { bob, b, chatId, say } = await conversation();
-    await say("received");
-    await shows(b, chatId, ["received"]);
-    await b.goOffline();
-    const file = { uri: import.meta.path, kind: "file", name: "a.ts", mime: "text/plain", sizeBytes: 10 } as const;
-    await b.account.messages.send(chatId, { text: "unsent", file });
-    await b.account.secrets.set("passcode", "1234");
-    let cleanedUp = false;
-    b.account.onSignOut(() => void (cleanedUp = true));
-
-    await b.messenger.signOut();
-    expect(cleanedUp).toBe(true);
-    expect([...b.storage.entries.keys(), ...b.secrets.entries.keys()]).toEqual(["last-server", "revocations"]);
-    expect(await readdir(b.filesFolder).catch(() => [])).toEqual([]);
-
-    await b.restart();
-    b.link.restore();
-    await eventually(() => b.secrets.entries.size === 0);
-    await expect(bob.api(listSessions)).rejects.toMatchObject({ code: "unauthorized" });
-    await say("too late");
-    expect(JSON.stringify(b.link.packets)).not.toContain("too late");
-  });
-
-  test("a reinstalled app does not resume the session that its keychain kept", async () => {
-    const { bob, b } = await conversation();
-    await b.kill();
-    b.storage.entries.clear();
-    await b.start();
-    expect(b.messenger.session.getState().status).toBe("signedOut");
-    await eventually(() => b.secrets.entries.size === 0);
-    await expect(bob.api(listSessions)).rejects.toMatchObject({ code: "unauthorized" });
   });
 });

@@ -17,6 +17,7 @@ import { join } from "node:path";
 import sharp from "sharp";
 import { messages } from "../../apps/server/src/messages/tables";
 import { closeDevices, startDevice, type TestDevice } from "../support/device";
+import { shows } from "../support/device-scenes";
 import { eventually, refusalOf, useTestServer } from "../support/server";
 import { temporaryFolder } from "../support/storage";
 
@@ -25,9 +26,6 @@ afterEach(closeDevices);
 
 const OTHER_KEY = Buffer.alloc(32, 9).toString("base64");
 const UNVERIFIED = expect.stringContaining("could not be verified");
-
-const shows = (device: TestDevice, chatId: ChatId, texts: unknown[]) =>
-  eventually(() => expect(device.texts(chatId)).toEqual(texts));
 
 async function secretChat() {
   const [alice, bob] = [await server.createUser("Alice"), await server.createUser("Bob")];

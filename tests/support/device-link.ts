@@ -106,13 +106,13 @@ export class FaultyLink {
   }
 
   private carry(socket: ServerWebSocket<Tunnel>, frame: string, way: "up" | "down", send: (frame: string) => void) {
-    const [, type, id, json] = PACKET.exec(frame) ?? [];
+    const [, type, id = "", json] = PACKET.exec(frame) ?? [];
     if (!json) return send(frame);
     const { names } = socket.data;
     const args = JSON.parse(json);
     const packet: Packet =
       type === "3"
-        ? { kind: "ack", name: names.get(id)!, payload: args[0] }
+        ? { kind: "ack", name: names.get(id) ?? "", payload: args[0] }
         : { kind: way === "up" ? "request" : "event", name: args[0], payload: args[1] };
     if (way === "up") names.set(id, packet.name);
     this.packets.push(packet);

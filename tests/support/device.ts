@@ -12,7 +12,7 @@ import type { TestUser } from "./user";
 type Session = Pick<TestUser, "id" | "deviceId" | "token" | "url">;
 
 /** A device's disk. It outlasts the app. */
-export class MemoryDisk {
+class MemoryDisk {
   readonly entries = new Map<string, string>();
   /** In characters. A write that would pass it is refused, as on a full device. */
   capacity = Infinity;

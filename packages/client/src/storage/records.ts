@@ -6,7 +6,7 @@ const FORMAT_VERSION = 1;
 export const formatRecord = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
 
 /** Null if the record is missing, damaged or from a later release. */
-export function parseRecord<T>(stored: string | null): T | null {
+function parseRecord<T>(stored: string | null): T | null {
   try {
     const record: { version: number; data: T } | null = JSON.parse(stored ?? "null");
     return record?.version === FORMAT_VERSION ? record.data : null;
