@@ -66,7 +66,7 @@ export function CropFrame({ photo, crop, onChange }: CropFrameProps) {
         onResponderMove={follow}
       >
         <View style={[styles.photo, placement]}>
-          <Image source={photo.uri} alt="" cachePolicy="none" allowDownscaling={false} style={styles.fill} />
+          <Image source={photo.uri} alt="Your photo" cachePolicy="none" allowDownscaling={false} style={styles.fill} />
         </View>
       </View>
       <View style={styles.zoom}>
