@@ -149,16 +149,16 @@ describe("downloads", () => {
     expect(await statusOf(fetch(`${server.url}${message.attachment.url}?token=${bob.token}`))).toBe(401);
   });
 
-  test("a removed member's saved link and cached copy are refused", async () => {
+  test("a removed member's saved link is refused, and no cache holds a copy", async () => {
     const { chatId } = await ann.api(createGroup, { body: { type: "group", title: "Team", userIds: [eve.id] } });
     const attachmentId = (await postFile(ann, note())).id;
     const { attachment } = await annSocket.request("message:send", { chatId, clientId: "to-group", attachmentId });
-    const headers = { "If-None-Match": (await eve.fetch(attachment!.url)).headers.get("etag")! };
-    expect(await statusOf(eve.fetch(attachment!.url, { headers }))).toBe(304);
+    const { status, headers } = await eve.fetch(attachment!.url);
+    expect([status, headers.get("cache-control")]).toEqual([200, "no-store"]);
 
     await ann.api(removeMember, { params: { chatId, userId: eve.id } });
 
-    expect(await statusOf(eve.fetch(attachment!.url, { headers }))).toBe(404);
+    expect(await statusOf(eve.fetch(attachment!.url))).toBe(404);
   });
 });
 

@@ -128,6 +128,19 @@ test("a connection that breaks within a request keeps the bytes that arrived", a
   expect((await received(ticket)).equals(CONTENT)).toBe(true);
 });
 
+test("a download that the store cuts short fails, and never passes for the whole file", async () => {
+  const { ticket } = await attempt(await localFile(CONTENT));
+  const { attachment } = await sendAttachment(ann, bob, ticket.attachmentId);
+  const { rows } = await server.context.pool.query(
+    "select id from file_segments where attachment_id = $1 order by start desc limit 1",
+    [ticket.attachmentId],
+  );
+  await server.context.files.remove(`attachments/${rows[0].id}`);
+
+  await expect(bob.fetch(attachment.url).then((response) => response.bytes())).rejects.toThrow();
+  expect((await head(ann, pathOf(ticket))).status).toBe(200);
+});
+
 test("a finished upload is not sent twice, though its photo was encoded anew", async () => {
   const file = await localFile(await phonePhoto(), { kind: "photo", name: "IMG.jpg", mime: "image/jpeg" });
   const { ticket } = await attempt(file);

@@ -4,7 +4,7 @@ import sharp from "sharp";
 const plain = (width: number, height: number, background: string) =>
   sharp({ create: { width, height, channels: 4, background } });
 
-export const CAMERA_NAME = "Pocketcam 9";
+const CAMERA_NAME = "Pocketcam 9";
 
 /** As a phone held upright saves it: lying on its side, with GPS. Shown upright, it is red above blue. */
 export async function phonePhoto(width = 400, height = 300) {

@@ -12,8 +12,8 @@ const GUARD_HEADERS = {
   "Content-Security-Policy": "sandbox; default-src 'none'",
   "X-Content-Type-Options": "nosniff",
   "Cross-Origin-Resource-Policy": "same-origin",
-  // A browser may keep its copy, but must ask again before each use.
-  "Cache-Control": "private, no-cache",
+  // A browser's cache would outlast a deletion and a sign-out.
+  "Cache-Control": "no-store",
   "Accept-Ranges": "bytes",
 };
 
@@ -64,8 +64,6 @@ async function* inOrder(pieces: Blob[]) {
 
 async function answer(context: Context, request: HonoContext, { file, name, mime, etag }: Download): Promise<Response> {
   const headers = new Headers({ ...GUARD_HEADERS, ETag: etag });
-  if (request.req.header("if-none-match") === etag) return new Response(null, { status: 304, headers });
-
   const size = await storedLength(context.db, file);
   const range = requestedRange(request, size, etag);
   if (range === "unsatisfiable") {

@@ -4,9 +4,12 @@ import FileIcon from "lucide-react-native/icons/file";
 import ImageIcon from "lucide-react-native/icons/image";
 import Plus from "lucide-react-native/icons/plus";
 import Video from "lucide-react-native/icons/video";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useAccountState } from "../../account";
 import { fileAccess } from "../../platform/files";
-import { IconButton, showMenu } from "../../ui";
+import { size } from "../../theme";
+import { IconButton, showMenu, Spinner } from "../../ui";
 import { useOfferPremium } from "../premium/useOfferPremium";
 import { pickFile, pickPhoto, pickVideo } from "./pick";
 
@@ -18,9 +21,11 @@ interface AttachButtonProps {
 export function AttachButton({ secret, onPick }: AttachButtonProps) {
   const { fileBytes } = useAccountState(({ me }) => (me.isPremium ? PLAN_LIMITS.premium : PLAN_LIMITS.free));
   const offerPremium = useOfferPremium();
+  const [preparing, setPreparing] = useState(false);
 
   async function take(picking: Promise<LocalFile | null>) {
-    const file = await picking;
+    setPreparing(true);
+    const file = await picking.finally(() => setPreparing(false));
     if (!file) return;
     if (file.sizeBytes <= fileBytes) return onPick(file);
     await fileAccess.discard(file);
@@ -48,5 +53,12 @@ export function AttachButton({ secret, onPick }: AttachButtonProps) {
       ],
     });
 
-  return <IconButton icon={Plus} label="Attach" color="muted" onPress={openSheet} />;
+  if (!preparing) return <IconButton icon={Plus} label="Attach" color="muted" onPress={openSheet} />;
+  return (
+    <View style={styles.preparing}>
+      <Spinner />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ preparing: { width: size.target, height: size.target, justifyContent: "center" } });
