@@ -70,7 +70,10 @@ test("a notification follows its messages, the title counts, and a click opens t
   await say(group.chatId, "Dinner is at seven, don't be late");
   await expect(page.getByRole("status", { name: "New notification" })).toContainText("Ann: Dinner is at seven");
   await shot(page, "alert-banner");
-  await button(page, "Open notification").click();
+  await page
+    .getByRole("status", { name: "New notification" })
+    .getByRole("button", { name: /Family/ })
+    .click();
   await expect(page).toHaveURL(new RegExp(group.chatId));
   expect(await tray.texts()).toEqual([]);
   socket.close();

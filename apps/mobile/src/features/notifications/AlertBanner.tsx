@@ -29,7 +29,7 @@ function Banner({ title, body, target }: Alert) {
 
   return (
     <View role="status" aria-label="New notification" style={[styles.card, { top: top + space.sm }]}>
-      <Touchable aria-label="Open notification" onPress={() => alerts.openBanner()} style={styles.content}>
+      <Touchable onPress={() => alerts.openBanner()} style={styles.content}>
         {chat ? <ChatAvatar chat={chat} size={36} /> : <Avatar name="" icon={Bell} size={36} />}
         <View style={styles.texts}>
           <Text variant="message" weight="600" numberOfLines={1}>
