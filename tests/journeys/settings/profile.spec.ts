@@ -1,4 +1,4 @@
-import { getMe, MAX_AVATAR_BYTES, updateSettings } from "@messenger/contract";
+import { createGroup, getMe, MAX_AVATAR_BYTES, updateSettings } from "@messenger/contract";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 import { expect, shot, signInAs, test } from "../support/fixtures";
@@ -114,8 +114,13 @@ test("an edited profile changes on a watcher's screen, and a bad photo changes n
   await expect(shown(ben.page, "Nothing found")).toBeVisible();
 });
 
-test("contacts are added, searched and removed", async ({ newPerson, server }) => {
-  const [{ page }, zoe] = [await newPerson("Ada"), await server.createUser("Zoë")];
+test("contacts are added, searched and removed, and a profile lists groups in common", async ({
+  newPerson,
+  server,
+}) => {
+  const [ada, zoe] = [await newPerson("Ada"), await server.createUser("Zoë")];
+  const { page } = ada;
+  await ada.api(createGroup, { body: { type: "group", title: "Night swimmers", userIds: [zoe.id] } });
   await press(page, "Settings", "Contacts");
   await shot(page, "contacts-empty");
   await press(page, "Add contacts");
@@ -124,11 +129,21 @@ test("contacts are added, searched and removed", async ({ newPerson, server }) =
   await answer(page, "Add");
   await field(page, "Search contacts").fill("nobody");
   await expect(shown(page, "Nothing found")).toBeVisible();
-  await field(page, "Search contacts").fill("ZOË ");
+  await field(page, "Search contacts").fill("ZOE ");
   await shot(page, "contacts");
   await shown(page, `@${zoe.username}`).click();
-  await press(page, "Remove contact", "Back");
+  await expect(shown(page, "Night swimmers")).toBeVisible();
+  await shot(page, "profile-groups");
+  await press(page, "Notifications", "Back", "Remove contact", "Back");
   await expect(shown(page, "No contacts yet")).toBeVisible();
+
+  await page.goto("/profile/not-an-id");
+  await expect(shown(page, "This link leads to no profile.")).toBeVisible();
+  await page.goto(`/profile/${zoe.id}`);
+  await press(page, "Secret chat");
+  await expect(shown(page, "This contact can't receive secret chats yet.")).toBeVisible();
+  await press(page, "Message");
+  await expect(field(page, "Message")).toBeVisible();
 });
 
 test("acceptance 12: dark applies to every screen at once, and stays after a restart", async ({ newPerson }) => {

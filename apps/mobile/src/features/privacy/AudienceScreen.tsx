@@ -87,6 +87,8 @@ function AudienceControl({ topic }: { topic: AudienceTopic }) {
   const contacts = useRelated("isContact").length;
   const save = useSaveSettings();
   const change = (next: Audience) => save.mutate({ privacy: { [topic]: next } });
+  const contactsNote =
+    contacts > 0 ? `You have added ${formatCount(contacts, "contact")}` : "You haven't added any yet";
   const { name, ability, effect } = TOPICS[topic];
 
   return (
@@ -96,7 +98,7 @@ function AudienceControl({ topic }: { topic: AudienceTopic }) {
           <ChoiceRow
             key={base}
             label={BASE_NAMES[base]}
-            description={base === "contacts" ? `You have added ${formatCount(contacts, "contact")}` : undefined}
+            description={base === "contacts" ? contactsNote : undefined}
             selected={base === audience.base}
             onPress={() => change({ ...audience, base })}
           />

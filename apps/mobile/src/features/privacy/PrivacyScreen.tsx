@@ -11,22 +11,22 @@ import { Row, Screen, Section, showToast, SwitchRow } from "../../ui";
 import { useRelated } from "../profile/relation-lists";
 import { useSaveSettings } from "../settings/useSaveSettings";
 import { FIRST_MESSAGE_NAMES, summarize } from "./audience";
-import { STRICT_SUMMARY, strictChange } from "./strict-preset";
+import { isStrict, STRICT_SUMMARY, strictChange } from "./strict-preset";
 import { REACH_TOPICS, SEEN_TOPICS, TOPICS } from "./topics";
 
 function StrictPreset({ privacy }: { privacy: Privacy }) {
   const save = useSaveSettings();
-  const change = strictChange(privacy);
-  if (Object.keys(change).length === 0) {
+  if (isStrict(privacy)) {
     return (
       <Row
         icon={ShieldCheck}
         label="Strict privacy is on"
-        description="Every setting below is at least as strict as the preset."
+        description="To hide your username as well, change Find by username."
       />
     );
   }
 
+  const change = strictChange(privacy);
   const before = Object.fromEntries(Object.entries(privacy).filter(([setting]) => setting in change));
   const undo = { label: "Undo", onPress: () => save.mutate({ privacy: before }) };
   return (

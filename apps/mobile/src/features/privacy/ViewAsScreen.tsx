@@ -1,4 +1,4 @@
-import { viewAs, type AudienceTopic, type EndpointResponse, type UserId } from "@messenger/contract";
+import { userIdSchema, viewAs, type AudienceTopic, type EndpointResponse, type UserId } from "@messenger/contract";
 import { useIsFocused } from "@react-navigation/native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleSlash from "lucide-react-native/icons/circle-slash";
@@ -64,7 +64,7 @@ function Verdicts({ profile, topics, messages }: Answer) {
       <ProfileCard profile={profile} />
       <Section title="What they see">
         {SEEN_TOPICS.map(verdict)}
-        <Verdict ability="see that a message reached me" setting={deliveredFollows} {...topics.delivered} />
+        <Verdict ability="see delivered ticks" setting={deliveredFollows} {...topics.delivered} />
       </Section>
       <Section title="What they can do" footer="The server gives this answer with the same code that answers them.">
         <Row
@@ -83,7 +83,7 @@ function Verdicts({ profile, topics, messages }: Answer) {
 export function ViewAsScreen() {
   const account = useAccount();
   const stack = useStack();
-  const userId = useParams<"ViewAs">()?.userId;
+  const userId = userIdSchema.safeParse(useParams<"ViewAs">()?.userId).data;
   const person = useProfile(userId);
   const [choosing, setChoosing] = useState(false);
   const choose = (chosen?: UserId) => stack.setParams({ userId: chosen });

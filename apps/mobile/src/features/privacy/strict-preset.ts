@@ -8,13 +8,14 @@ const STRICT_BASES: Record<AudienceTopic, Audience["base"]> = {
   typing: "contacts",
   groupInvites: "contacts",
   forwardLink: "nobody",
-  search: "contacts",
+  // Left as it is: two people who can be found only by their contacts could never add each other.
+  search: "everyone",
 };
 
 const OPENNESS = { everyone: 2, contacts: 1, nobody: 0 };
 
 export const STRICT_SUMMARY =
-  "Only contacts can find you, see your photo and bio, or add you to groups. Nobody sees when you are online, and strangers wait in Requests.";
+  "Only contacts see your photo, bio, receipts and typing, or add you to groups. Nobody sees when you are online, and strangers wait in Requests.";
 
 /** What the strict preset would change. It never loosens a setting, and keeps the "always" and "never" lists. */
 export function strictChange(privacy: Privacy): Partial<Privacy> {
@@ -25,3 +26,5 @@ export function strictChange(privacy: Privacy): Partial<Privacy> {
   }
   return change;
 }
+
+export const isStrict = (privacy: Privacy): boolean => Object.keys(strictChange(privacy)).length === 0;

@@ -35,7 +35,7 @@ export const TOPICS: Record<AudienceTopic, TopicWording> = {
   receipts: {
     icon: CheckCheck,
     name: "Read receipts",
-    ability: "see that I've read a message",
+    ability: "see read ticks",
     effect: "For others, messages to you stay marked as sent.",
   },
   typing: {

@@ -42,7 +42,7 @@ function CropDialog({ photo, path, onClose }: { photo: Photo; path: string; onCl
 export function PhotoEditor({ path, name, avatarUrl }: PhotoEditorProps) {
   const styles = useStyles();
   const { http } = useAccount();
-  const pick = useAction(pickPhoto);
+  const pick = useAction(pickPhoto, { onError() {} });
   const remove = useAction(() => http.delete(path));
 
   function open() {
@@ -72,6 +72,7 @@ export function PhotoEditor({ path, name, avatarUrl }: PhotoEditorProps) {
           {avatarUrl ? "Change photo" : "Add photo"}
         </Text>
       </Touchable>
+      {pick.error && <Notice tone="error" text={describeError(pick.error)} />}
       {pick.data && <CropDialog photo={pick.data} path={path} onClose={pick.reset} />}
     </>
   );

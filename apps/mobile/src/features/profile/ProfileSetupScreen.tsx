@@ -1,21 +1,22 @@
-import { updateMe, type ProfileChange } from "@messenger/contract";
+import { DEFAULT_PRIVACY, updateMe, type ProfileChange } from "@messenger/contract";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
-import { messenger, useAccount, useAction } from "../../account";
+import { messenger, useAccount, useAccountState, useAction } from "../../account";
 import { Block, Button, describeError, Notice, Screen, Section, SwitchRow } from "../../ui";
-import { STRICT_SUMMARY, strictChange } from "../privacy/strict-preset";
+import { isStrict, STRICT_SUMMARY, strictChange } from "../privacy/strict-preset";
 import { ProfileFields, useProfileForm } from "./ProfileFields";
 
 export function ProfileSetupScreen() {
   const account = useAccount();
   const form = useProfileForm();
-  const [strict, setStrict] = useState(false);
+  const savedAsStrict = useAccountState(({ me }) => isStrict(me.settings.privacy));
+  const [strict, setStrict] = useState(savedAsStrict);
   const signOut = useAction(() => messenger.signOut());
   const save = useAction(
     async (profile: ProfileChange) => {
-      // First, so that the profile is never findable under the looser defaults.
-      const { privacy } = account.store.getState().me.settings;
-      if (strict) await account.people.updateSettings({ privacy: strictChange(privacy) });
+      // First, so that the profile is never seen under the looser defaults.
+      const privacy = strict ? strictChange(DEFAULT_PRIVACY) : DEFAULT_PRIVACY;
+      if (strict !== savedAsStrict) await account.people.updateSettings({ privacy });
       // Not shown ahead of the answer: a username in the store ends this screen, and a refusal needs the form.
       await account.api(updateMe, { body: profile });
       await account.sync();

@@ -27,14 +27,20 @@ export function useRelated(flag: "isContact" | "isBlocked"): UserId[] {
 /** These people in order of name, narrowed to those whose name or username holds what was typed. */
 function useListed(userIds: UserId[], typed = ""): UserId[] {
   const { people } = useAccount();
-  const profiles = useAccountState((state) => state.profiles);
   useEffect(() => void people.load(userIds), [people, userIds]);
-  return useMemo(() => {
-    const wanted = foldText(typed.trim());
-    const label = (id: UserId) => `${profiles[id]?.displayName ?? ""} @${profiles[id]?.username ?? ""}`;
-    const matching = userIds.filter((id) => wanted === "" || foldText(label(id)).includes(wanted));
-    return matching.sort((one, other) => byName.compare(label(one), label(other)));
-  }, [userIds, profiles, typed]);
+  // Names alone, so that someone coming online does not sort the list again.
+  const names = useAccountState(({ profiles }) =>
+    userIds.map((id) => `${profiles[id]?.displayName ?? ""} @${profiles[id]?.username ?? ""}`),
+  );
+  const sorted = useMemo(
+    () =>
+      names
+        .map((name, index) => ({ index, name, folded: foldText(name) }))
+        .sort((one, other) => byName.compare(one.name, other.name)),
+    [names],
+  );
+  const wanted = foldText(typed.trim());
+  return sorted.flatMap(({ index, folded }) => (folded.includes(wanted) && userIds[index]) || []);
 }
 
 function Explanation({ children }: { children: string }) {

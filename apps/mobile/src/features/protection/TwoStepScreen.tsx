@@ -5,11 +5,13 @@ import {
   getProtection,
   type EndpointResponse,
 } from "@messenger/contract";
+import { usePreventRemove } from "@react-navigation/native";
 import Copy from "lucide-react-native/icons/copy";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
 import { useAccount, useApiQuery } from "../../account";
-import { Block, Button, copyText, formatCount, Icon, Loaded, QrCode, Screen, Section, Text } from "../../ui";
+import { useStack } from "../../navigation";
+import { Block, Button, confirm, copyText, formatCount, Icon, Loaded, QrCode, Screen, Section, Text } from "../../ui";
 import { Challenge, PASSWORD_FIELD } from "./Challenge";
 
 type Enrolment = EndpointResponse<typeof beginTwoStep>;
@@ -55,6 +57,11 @@ function Enrol({ enrolment, onCode }: { enrolment: Enrolment; onCode: (code: str
 
 function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone: () => void }) {
   const lines = codes.join("\n");
+  const stack = useStack();
+  usePreventRemove(true, async ({ data }) => {
+    const question = { title: "Have you saved your codes?", message: "They can't be shown again." };
+    if (await confirm({ ...question, confirmLabel: "Leave", cancelLabel: "Stay" })) stack.dispatch(data.action);
+  });
   return (
     <>
       <Lead
