@@ -30,7 +30,7 @@ test("jump to message: 120 of 5,000 is shown without the rest, and paging works 
   await expect(tinted).toContainText("Line 120.");
   await expect(line(page, 120)).toBeInViewport();
   await expect(tinted).toBeHidden();
-  expect(pages.length, pages.join()).toBeLessThanOrEqual(4);
+  expect(pages.length).toBeLessThanOrEqual(4);
 
   await wheelTo(page, 1, -500);
   await wheelTo(page, 300, 400);

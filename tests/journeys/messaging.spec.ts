@@ -21,7 +21,7 @@ test("acceptance 2: a private message arrives, and its tick shows delivered, the
   await test.step("the header tells of presence and typing, and a draft waits", async () => {
     await expect(ada.page.getByText("online", { exact: true })).toBeVisible();
     await field(bob.page).pressSequentially("Half a thought");
-    await expect(ada.page.getByText("typing…")).toBeVisible();
+    await expect(button(ada.page, "Bob Stone typing…")).toBeVisible();
     await button(bob.page, "Back").click();
     await chatRow.click();
     await expect(field(bob.page)).toHaveValue("Half a thought");

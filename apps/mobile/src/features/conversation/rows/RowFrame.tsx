@@ -5,7 +5,7 @@ import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useWatchProfiles } from "../../../account";
 import { navigate } from "../../../navigation";
-import { radius, size, space, themedStyles } from "../../../theme";
+import { radius, size, space, themedStyles, typography } from "../../../theme";
 import { Avatar, formatTime, Icon, Text, Touchable } from "../../../ui";
 import { useChatState } from "../context";
 import { authorOf } from "./author";
@@ -85,32 +85,36 @@ function Byline({ senderId, createdAt }: Pick<RowFrameProps, "senderId" | "creat
   const { name, avatarUrl, personId } = useChatState((chat, state) => authorOf(chat, state, senderId));
   const isChannel = useChatState(({ info }) => info.type === "channel");
   useWatchProfiles(personId ? [personId] : []);
-  const avatar = <Avatar name={name} path={avatarUrl} size={AVATAR_SIZE} icon={isChannel ? Megaphone : undefined} />;
-  return (
-    <View style={styles.byline}>
+  const author = (
+    <>
+      <Avatar name={name} path={avatarUrl} size={AVATAR_SIZE} icon={isChannel ? Megaphone : undefined} />
       <Text variant="message" weight="700" numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      <Text variant="caption" color="muted">
-        {formatTime(createdAt)}
-      </Text>
+    </>
+  );
+  return (
+    <View style={styles.byline}>
       {personId ? (
         <Touchable
-          aria-label={`${name}'s profile`}
+          role="link"
           feedback="dim"
           onPress={() => navigate("Profile", { userId: personId })}
-          style={styles.avatar}
+          style={styles.author}
         >
-          {avatar}
+          {author}
         </Touchable>
       ) : (
-        <View style={styles.avatar}>{avatar}</View>
+        <View style={styles.author}>{author}</View>
       )}
+      <Text variant="caption" color="muted" style={styles.time}>
+        {formatTime(createdAt)}
+      </Text>
     </View>
   );
 }
 
-const AVATAR_MARGIN = (size.target - AVATAR_SIZE) / 2;
+const LINE_HEIGHT = typography.message.lineHeight;
 
 const useStyles = themedStyles((colors) => ({
   row: {
@@ -123,14 +127,18 @@ const useStyles = themedStyles((colors) => ({
   first: { marginTop: space.xs + space.xxs, paddingTop: space.xs },
   hovered: { backgroundColor: colors.card },
   tinted: { backgroundColor: colors.selected },
-  byline: { flexDirection: "row", alignItems: "baseline", gap: space.sm },
-  name: { flexShrink: 1 },
-  avatar: {
-    position: "absolute",
-    top: space.xxs - AVATAR_MARGIN,
-    start: -(AVATAR_SIZE + AVATAR_GAP + AVATAR_MARGIN),
-    padding: AVATAR_MARGIN,
+  byline: { flexDirection: "row", alignItems: "flex-start", gap: space.sm, marginStart: -(AVATAR_SIZE + AVATAR_GAP) },
+  // As tall as a target, while taking up one line: the picture hangs down beside the text.
+  author: {
+    flexShrink: 1,
+    flexDirection: "row",
+    gap: AVATAR_GAP,
+    height: size.target,
+    marginBottom: -size.target,
+    paddingTop: space.xxs,
   },
+  name: { flexShrink: 1, marginTop: -space.xxs },
+  time: { lineHeight: LINE_HEIGHT, paddingTop: 1 },
   line: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
   content: { flex: 1 },
   menuButton: {

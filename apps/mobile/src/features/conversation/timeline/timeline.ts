@@ -81,7 +81,7 @@ function layOut(messages: Message[], pending: readonly PendingMessage[], options
     // My own message keeps the key that it had while pending, so its row is not rebuilt.
     const key = senderId === userId && message.kind !== "system" ? `own-${message.clientId}` : `seq-${seq}`;
     addDay(createdAt, key);
-    if (unreadAfter !== null && seq > unreadAfter && senderId !== userId) {
+    if (unreadAfter !== null && seq > unreadAfter && senderId !== userId && message.kind !== "system") {
       rows.push({ kind: "unread", key: "unread" });
       unreadAfter = null;
     }
