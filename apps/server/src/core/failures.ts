@@ -12,8 +12,10 @@ export function errorCode(error: unknown): string | undefined {
   return cause instanceof Error && "code" in cause && typeof cause.code === "string" ? cause.code : undefined;
 }
 
-// Network and disk failures; then SQLSTATE classes for connections, rollbacks, resources, shutdown and I/O.
-const OUTAGE_CODE = /^(E(CONN\w+|PIPE|TIMEDOUT|\w+UNREACH|NOTFOUND|AI_AGAIN|NOSPC|DQUOT)|(08|40|53|57|58)\w{3}|25006)$/;
+// Network and disk failures; then SQLSTATE classes for connections, rollbacks, resources, shutdown and I/O;
+// then a database that is read-only or closed to connections.
+const OUTAGE_CODE =
+  /^(E(CONN\w+|PIPE|TIMEDOUT|\w+UNREACH|NOTFOUND|AI_AGAIN|NOSPC|DQUOT)|(08|40|53|57|58)\w{3}|25006|55000)$/;
 // The driver gives these no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Client (has encountered|was closed)|Cannot use a pool|connect ENOENT)/;

@@ -50,7 +50,7 @@ export function serveMetrics(
     const finish = requests.startTimer();
     await next();
     // The route's pattern, since a path can hold a bot's token.
-    finish({ method: c.req.method, route: routePath(c), status: c.res.status });
+    finish({ method: c.req.method, route: routePath(c, -1), status: c.res.status });
   });
 
   const metrics = async () =>

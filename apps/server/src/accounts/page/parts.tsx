@@ -1,3 +1,5 @@
+// Named here because Bun reads tsconfig.json only from the folder that it is started in.
+/** @jsxImportSource hono/jsx */
 import { raw } from "hono/html";
 import type { JSX, PropsWithChildren } from "hono/jsx";
 import { STYLE } from "./style";

@@ -1,3 +1,5 @@
+// Named here because Bun reads tsconfig.json only from the folder that it is started in.
+/** @jsxImportSource hono/jsx */
 import { PAGE_PATHS, startUrl, stepUrl, type Flow } from "./flow";
 import { Field, Page, type Problem } from "./parts";
 

@@ -1,0 +1,15 @@
+FROM node:20-bookworm AS build
+WORKDIR /source
+COPY . .
+RUN npm pack --pack-destination /tmp
+
+FROM node:20-bookworm-slim
+WORKDIR /app
+RUN --mount=from=build,source=/tmp,target=/package npm install --no-audit --no-fund /package/secure-messenger-*.tgz \
+  && npm cache clean --force \
+  && install -d -o node -g node -m 700 /data
+ENV PATH=/app/node_modules/.bin:$PATH DATA_DIR=/data
+USER node
+VOLUME /data
+EXPOSE 3000
+ENTRYPOINT ["secure-messenger"]

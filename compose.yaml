@@ -1,0 +1,41 @@
+# Two servers behind Caddy, which gets the certificate. Put DOMAIN and POSTGRES_PASSWORD in .env.
+x-server: &server
+  build: .
+  restart: unless-stopped
+  environment:
+    PUBLIC_URL: https://${DOMAIN:?Set DOMAIN in .env}
+    BEHIND_TLS_PROXY: "true"
+    DATABASE_URL: postgres://postgres@postgres/postgres
+    PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
+    REDIS_URL: redis://redis
+  # On one machine the servers can share a folder for files. Across machines, set the S3_ settings instead.
+  volumes: [data:/data]
+  depends_on:
+    postgres: { condition: service_healthy }
+    redis: { condition: service_healthy }
+
+services:
+  server-1: *server
+  server-2: *server
+
+  proxy:
+    image: caddy:2
+    restart: unless-stopped
+    command: caddy reverse-proxy --from ${DOMAIN} --to server-1:3000 --to server-2:3000
+    ports: ["80:80", "443:443"]
+    volumes: [certificates:/data]
+
+  postgres:
+    image: postgres:17
+    restart: unless-stopped
+    environment:
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD}
+    volumes: [database:/var/lib/postgresql/data]
+    healthcheck: { test: pg_isready -h localhost -U postgres, interval: 2s, retries: 30 }
+
+  redis:
+    image: redis:7
+    restart: unless-stopped
+    healthcheck: { test: redis-cli ping, interval: 2s, retries: 30 }
+
+volumes: { data: {}, database: {}, certificates: {} }

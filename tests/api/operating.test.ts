@@ -1,0 +1,172 @@
+import { getMe, getProtection, searchMessages } from "@messenger/contract";
+import { afterAll, describe, expect, setDefaultTimeout, test } from "bun:test";
+import { execFileSync } from "node:child_process";
+import { rm } from "node:fs/promises";
+import { join } from "node:path";
+import { io } from "socket.io-client";
+import { backUp } from "../../apps/server/src/cli/backup";
+import { startDevice } from "../support/device";
+import { chatBetween, signUp } from "../support/pair";
+import { runCommand, spawnServer } from "../support/process";
+import { eventually, refusalOf, startTestServer } from "../support/server";
+import { enterPassword, PASSWORD, SignInSheet } from "../support/sign-in";
+import { copyEmptyDatabase, createStorage, temporaryFolder } from "../support/storage";
+import { TestUser } from "../support/user";
+
+setDefaultTimeout(120_000);
+const scratch = await temporaryFolder();
+const storage = await createStorage();
+const env = { ...storage.env, RATE_LIMIT_SCALE: "1000" };
+afterAll(() => Promise.all([storage.remove(), rm(scratch, { recursive: true })]));
+
+const oneLine = (text: string) => ({
+  exitCode: 1,
+  stdout: "",
+  stderr: expect.stringMatching(new RegExp(`^.*${text}.*\\n$`)),
+});
+const moved = (user: TestUser, url: string) => new TestUser(url, user.username, user.viewer);
+
+describe("a fault at start gives one clear line", () => {
+  test.each([
+    [{ PORT: "eighty" }, "PORT: must be a port number"],
+    [{ HOST: "0.0.0.0" }, "needs TLS_CERT and TLS_KEY, or BEHIND_TLS_PROXY"],
+    [{ TLS_CERT: "cert.pem" }, "TLS_CERT also needs TLS_KEY"],
+    [{ DATA_DIR: join(import.meta.path, "data") }, "Set DATA_DIR to a writable folder"],
+  ])("%j", async (settings, line) => {
+    expect(await runCommand({ ...env, ...settings }, [])).toEqual(oneLine(line));
+  });
+
+  test("a busy port", async () => {
+    using occupant = Bun.serve({ hostname: "127.0.0.1", port: 0, fetch: () => new Response() });
+    expect(await runCommand({ ...env, PORT: String(occupant.port) }, [])).toEqual(oneLine("in use. Set PORT"));
+  });
+});
+
+test("an embedded database takes one server, and a killed one leaves no lock and loses no message", async () => {
+  const embedded = { DATA_DIR: join(scratch, "embedded") };
+  await copyEmptyDatabase(embedded.DATA_DIR);
+  await using first = await spawnServer(embedded);
+  expect(await runCommand(embedded, [])).toEqual(oneLine("Another server is using"));
+  const { say, stored } = await chatBetween(await signUp(first.url, "alice"), await signUp(first.url, "bobby"));
+  await say("acknowledged");
+  await first.stop("SIGKILL");
+
+  await using _second = await spawnServer({ ...embedded, PORT: new URL(first.url).port });
+  expect(await stored()).toEqual(["acknowledged"]);
+});
+
+test("SIGTERM answers what is in flight, and exactly what was acknowledged is stored", async () => {
+  await using server = await spawnServer(env);
+  const { say, stored } = await chatBetween(await signUp(server.url, "sender"), await signUp(server.url, "receiver"));
+  const sends = Array.from({ length: 40 }, (_, index) =>
+    say(`number ${index}`).then(
+      ({ text }) => [text],
+      () => [],
+    ),
+  );
+  await sends[0];
+  expect(await server.stop("SIGTERM")).toBe(0);
+
+  await using _again = await spawnServer({ ...env, PORT: new URL(server.url).port });
+  expect(await stored()).toEqual((await Promise.all(sends)).flat());
+});
+
+test("commands reach a running server", async () => {
+  await using server = await spawnServer(env);
+  const run = async (...args: string[]) => (await runCommand(env, args)).stdout;
+  const user = await signUp(server.url, "mallory");
+  const socket = await user.connect();
+
+  expect(await run("suspend", "@Mallory")).toBe("Suspended @Mallory.\n");
+  await socket.next("session:ended");
+  expect((await enterPassword(server.url, "mallory")).error).toContain("suspended");
+  await run("unsuspend", "mallory");
+  const back = await (await enterPassword(server.url, "mallory")).session();
+
+  const password = (await run("reset-password", "mallory")).match(/Password: (\S+)/)![1];
+  expect((await refusalOf(back.api(getMe))).code).toBe("unauthorized");
+  const reset = await (await enterPassword(server.url, "mallory", password)).session();
+  expect((await reset.api(getProtection)).recoveryCodesLeft).toBe(8);
+
+  await run("sign-up", "closed");
+  const sheet = await SignInSheet.open(server.url);
+  expect(sheet.html).not.toContain("Create account");
+  expect((await sheet.submit({ account: "late", password: PASSWORD, intent: "create" })).error).toContain(
+    "not taking new",
+  );
+  await run("sign-up", "open");
+  expect((await sheet.submit({ account: "late", password: PASSWORD, intent: "create" })).recoveryCodes).toHaveLength(8);
+
+  expect(await runCommand(env, ["suspend", "@nobody"])).toEqual(oneLine("There is no account"));
+  expect(await runCommand(env, ["restore", scratch])).toEqual(oneLine("Stop the server"));
+});
+
+test("a backup restores into an empty installation, and a device that was ahead of it recovers", async () => {
+  const original = await startTestServer();
+  const [alice, bob] = [await original.createUser("Alice"), await original.createUser("Bobby")];
+  const { say, chatId } = await chatBetween(alice, bob);
+  const texts = ['an "invoice"\n\\ 北京 \u2028 🙂', "second"];
+  for (const text of texts) await say(text);
+  await original.context.files.write("avatars/kept", new TextEncoder().encode("picture"));
+  const { epoch } = original.context;
+
+  const backup = join(scratch, "backup");
+  await backUp(original.context, backup);
+  await using device = await startDevice(moved(bob, original.url));
+  await say("after the backup");
+  await eventually(() => expect(device.texts(chatId)).toContain("after the backup"));
+  await original.stop();
+
+  const empty = await createStorage();
+  expect((await runCommand(empty.env, ["restore", backup])).stdout).toContain("Restored");
+  expect(await runCommand(empty.env, ["restore", backup])).toEqual(oneLine("has accounts"));
+  const restored = await spawnServer({ ...empty.env, PORT: new URL(original.url).port });
+  try {
+    const again = join(scratch, "again");
+    expect((await runCommand(empty.env, ["backup", again])).exitCode).toBe(0);
+    const read = (folder: string, path: string) => Bun.file(join(folder, path)).text();
+    for (const table of ["users", "chats", "messages", "sessions"]) {
+      expect(await read(again, `tables/${table}.jsonl`)).toBe(await read(backup, `tables/${table}.jsonl`));
+    }
+    expect(await read(again, "files/avatars/kept")).toBe("picture");
+    expect(await read(again, "tables/installation.jsonl")).not.toContain(epoch);
+
+    const sender = moved(alice, restored.url);
+    expect(JSON.stringify(await sender.api(searchMessages, { query: { q: "invoice" } }))).toContain("北京");
+    await (await chatBetween(sender, bob)).say("after the restore");
+    await eventually(() => expect(device.texts(chatId).at(-1)).toBe("after the restore"), 60_000);
+    expect(device.texts(chatId)).not.toContain("after the backup");
+  } finally {
+    await restored.stop("SIGTERM");
+    await empty.remove();
+  }
+});
+
+test("with a certificate it speaks HTTPS and WSS, with HSTS, and metrics stay on their own port", async () => {
+  const [TLS_CERT, TLS_KEY] = [join(scratch, "cert.pem"), join(scratch, "key.pem")];
+  const request = "req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -addext subjectAltName=IP:127.0.0.1".split(
+    " ",
+  );
+  execFileSync("openssl", [...request, "-out", TLS_CERT, "-keyout", TLS_KEY], { stdio: "ignore" });
+  const ca = await Bun.file(TLS_CERT).text();
+  const probe = Bun.serve({ hostname: "127.0.0.1", port: 0, fetch: () => new Response() });
+  const metricsUrl = `${probe.url.origin}/metrics`;
+  const METRICS_PORT = String(probe.port);
+  await probe.stop(true);
+  await using server = await spawnServer({ ...env, HOST: "127.0.0.1", TLS_CERT, TLS_KEY, METRICS_PORT });
+
+  expect(server.url).toStartWith("https://");
+  const health = await fetch(`${server.url}/health`, { tls: { ca } });
+  expect(health.headers.get("Strict-Transport-Security")).toContain("max-age=31536000");
+  const socket = io(server.url, { transports: ["websocket"], ca, reconnection: false });
+  expect(await new Promise((resolve) => socket.on("connect_error", resolve))).toMatchObject({
+    data: { code: "unauthorized" },
+  });
+  socket.close();
+
+  await fetch(`${server.url}/bot123:secret/getMe`, { tls: { ca } });
+  expect((await fetch(`${server.url}/metrics`, { tls: { ca } })).status).toBe(404);
+  const metrics = await (await fetch(metricsUrl)).text();
+  expect(metrics).toContain('messenger_http_request_seconds_count{method="GET",route="/health",status="200"} 1');
+  expect(metrics).not.toContain("secret/");
+});
