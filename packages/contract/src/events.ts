@@ -2,7 +2,7 @@ import { z } from "zod";
 import { chatParamsSchema, type ChatInfo, type Ticks } from "./chats";
 import type { DONE } from "./endpoint";
 import type { ErrorBody } from "./errors";
-import { userIdSchema, type ChatId, type DeviceId, type UserId } from "./ids";
+import { chatIdSchema, userIdSchema, type ChatId, type DeviceId, type UserId } from "./ids";
 import { LIMITS } from "./limits";
 import {
   deleteSchema,
@@ -36,7 +36,7 @@ export const requestSchemas = {
   /** Replaces the people whose profile and presence this connection follows. */
   "presence:watch": z.object({ userIds: z.array(userIdSchema).max(LIMITS.profilesPerLookup) }),
   /** Tells my other devices that this one is in use, or no longer. */
-  "device:active": z.object({ active: z.boolean() }),
+  "device:active": z.object({ active: z.boolean(), openChatId: chatIdSchema.optional() }),
   "alert:test": z.object({}),
 } as const;
 
@@ -79,7 +79,7 @@ export interface ServerEvents {
   typing: { chatId: ChatId; userId: UserId };
   /** A watched person's profile or presence changed, as this viewer sees it. */
   presence: Profile;
-  "device:active": { deviceId: DeviceId; active: boolean };
+  "device:active": { deviceId: DeviceId; active: boolean; openChatId?: ChatId };
   "alert:test": Record<string, never>;
   "session:ended": Record<string, never>;
   "request:refused": { event: string; error: ErrorBody };

@@ -7,7 +7,7 @@ import {
   type Standing,
   type UserId,
 } from "@messenger/contract";
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { Queryable } from "../core/context";
 import { chats, memberships, type ChatRow, type MembershipRow } from "./tables";
 
@@ -29,7 +29,7 @@ export const membershipOf = (chatId: ChatId, userId: UserId) =>
   and(eq(memberships.chatId, chatId), eq(memberships.userId, userId));
 
 /** The actor's membership rows, ended ones included, but no secret chat of another device. */
-export const ownMemberships = (actor: Actor): SQL =>
+export const ownMemberships = (actor: Actor | Record<keyof Actor, Placeholder>): SQL =>
   sql`${memberships.userId} = ${actor.userId}
     and (${memberships.deviceId} is null or ${memberships.deviceId} = ${actor.deviceId ?? null})`;
 

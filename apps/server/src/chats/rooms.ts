@@ -36,7 +36,7 @@ export function joinRoomsOnConnect({ db, hub }: Context): void {
   const roomsOf = async (userId: UserId) =>
     new Set((await groupsOf.execute({ userId })).map(({ chatId }): Room => `chat:${chatId}`));
 
-  hub.onConnect(async (connection) => {
+  hub.assignRooms(async (connection) => {
     const rooms = await roomsOf(connection.viewer.userId);
     if (rooms.size === 0) return;
     connection.join([...rooms]);
