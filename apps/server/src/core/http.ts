@@ -4,6 +4,7 @@ import type { Server } from "bun";
 import type { Context as HonoContext } from "hono";
 import { getCookie } from "hono/cookie";
 import { HTTPException } from "hono/http-exception";
+import ipaddr from "ipaddr.js";
 import type { Logger } from "pino";
 import type { Config } from "./config";
 import type { Authenticator, Http, RateLimits, Viewer } from "./context";
@@ -44,6 +45,13 @@ function asRefusal(error: unknown, log: Logger): Refusal {
   return new Refusal(error.status === 403 ? "forbidden" : "invalid_input", error.message || "The request was refused.");
 }
 
+/** One subscriber has a whole /64 of IPv6 addresses, and must not get a fresh limit with each. */
+function subscriberOf(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  const parsed = ipaddr.process(address);
+  return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(":") : parsed.toString();
+}
+
 export function createHttp(config: Config, authenticator: Authenticator, limits: RateLimits, log: Logger): Http {
   const app = new OpenAPIHono();
   app.use(securityHeaders(config));
@@ -60,7 +68,7 @@ export function createHttp(config: Config, authenticator: Authenticator, limits:
   function addressOf(c: HonoContext): string {
     // Only the last entry is our own proxy's word. The caller can write the others.
     const forwarded = config.behindProxy ? c.req.header("X-Forwarded-For")?.split(",").at(-1)?.trim() : undefined;
-    return forwarded ?? (c.env as Server<unknown>).requestIP(c.req.raw)?.address ?? "unknown";
+    return subscriberOf(forwarded ?? (c.env as Server<unknown>).requestIP(c.req.raw)?.address ?? "");
   }
 
   async function authenticate(c: HonoContext, tier: RateTier, purpose?: "download"): Promise<Viewer> {

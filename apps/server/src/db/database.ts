@@ -55,7 +55,13 @@ export async function openDatabase(config: Config): Promise<Database> {
   await using resources = new AsyncDisposableStack();
   await prepareDataDir(config.dataDir);
 
-  let poolConfig: PoolConfig = { connectionString: config.databaseUrl, max: config.poolSize, keepAlive: true };
+  let poolConfig: PoolConfig = {
+    connectionString: config.databaseUrl,
+    max: config.poolSize,
+    keepAlive: true,
+    // The planner overestimates our short queries, and would spend a second compiling one that takes a millisecond.
+    onConnect: (client) => client.query("SET jit = off"),
+  };
   if (!config.databaseUrl) {
     const embedded = await startEmbedded(config.dataDir);
     resources.use(embedded.resources);
