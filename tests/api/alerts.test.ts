@@ -205,8 +205,10 @@ describe("the right device", () => {
     await phone.alerts.sendTest();
     expect(tray.texts[1]).toStartWith("Test alert");
     const { sessionId: id } = await server.signInAgain(bob, { name: "Pixel", platform: "android" });
+    phone.account.setAttention({ inFront: true });
     await phone.account.sync();
     await eventually(() => expect(tray.texts[2]).toContain("Pixel"));
+    expect(phone.alerts.store.getState().banner?.title).toBe("New sign-in");
     await bob.api(endSession, { params: { id } });
     await eventually(() => expect(tray.texts).toHaveLength(2));
   });

@@ -8,7 +8,7 @@ import { Surfaces } from "./surfaces";
 
 const MUTE_ACTION_MS = 60 * 60_000;
 
-export interface AlertsOptions {
+interface AlertsOptions {
   gateway: PushGateway;
   /** Whether the system may freeze the app once it is not in front, so that no timer of ours can run. */
   mayBeSuspended: () => boolean;

@@ -58,6 +58,8 @@ export class Notices {
     fresh.forEach((alert, index) => {
       const decision = decideNotice("signIn", { ...situation, sound: situation.sound && index === 0 });
       this.announce(alert, "signIn", decision, situation.now);
+      // A sign-in may be an intruder's and a banner is easily missed, so it is left in the tray as well.
+      if (decision.outcome === "banner" && situation.permitted) this.surfaces.setTray(alert.id, alert, "silent");
     });
   }
 
@@ -74,8 +76,7 @@ export class Notices {
 
   private announce(alert: Alert, kind: LoggedDecision["kind"], decision: Decision, at: number): void {
     const { outcome } = decision;
-    // A sign-in may be an intruder's, so its banner stays until it is answered.
-    if (outcome === "banner") this.surfaces.raiseBanner(alert, kind === "signIn");
+    if (outcome === "banner") this.surfaces.raiseBanner(alert);
     else if (outcome === "sound" || outcome === "silent") this.surfaces.setTray(alert.id, alert, outcome);
     this.device.log([{ ...decision, kind, at, chatId: null, count: 1 }]);
   }

@@ -47,10 +47,10 @@ export class Surfaces {
     for (const step of this.steps.splice(0)) await step().catch(this.onError);
   }
 
-  /** Replaces whichever banner is up. It goes by itself, unless it `stays`. */
-  raiseBanner(banner: Alert, stays = false): void {
+  /** Replaces whichever banner is up. It goes by itself. */
+  raiseBanner(banner: Alert): void {
     this.cancelBannerEnd();
-    if (!stays) this.cancelBannerEnd = this.clock.after(BANNER_MS, () => this.dismissBanner());
+    this.cancelBannerEnd = this.clock.after(BANNER_MS, () => this.dismissBanner());
     this.store.setState({ banner });
   }
 

@@ -2,7 +2,7 @@ import type { AlertReason, LoggedDecision } from "@messenger/client";
 import { formatCount, formatMoment } from "../../ui";
 
 /** The screen that holds the setting behind a decision. "conversation" is for reasons that are no setting. */
-export type Cause =
+type Cause =
   "chatSettings" | "conversation" | "Notifications" | "QuietHours" | "Keywords" | "NotificationCheckUp" | "Sessions";
 
 const REASONS: Record<AlertReason, [text: string, cause: Cause]> = {
