@@ -1,4 +1,4 @@
-import { updateMe, type Profile } from "@messenger/contract";
+import { updateMe } from "@messenger/contract";
 import { expect, test } from "bun:test";
 import { eq, sql } from "drizzle-orm";
 import { presence, presenceServers } from "../../apps/server/src/people/tables";

@@ -1,4 +1,5 @@
 import { listChatCommands, type ChatId } from "@messenger/contract";
+import { useIsFocused } from "@react-navigation/native";
 import SquareSlash from "lucide-react-native/icons/square-slash";
 import { useAccount, useAccountState, useApiQuery } from "../../account";
 import { IconButton, showMenu } from "../../ui";
@@ -9,7 +10,8 @@ const START = { command: "start", description: "Start the bot" };
 export function CommandMenu({ chatId }: { chatId: ChatId }) {
   const { messages } = useAccount();
   const type = useAccountState((state) => state.chats[chatId]?.info.type);
-  const enabled = type === "bot" || type === "group";
+  // Asked again on coming back to the chat, as after adding a bot to it.
+  const enabled = useIsFocused() && (type === "bot" || type === "group");
   const { data = [], refetch } = useApiQuery(listChatCommands, { params: { chatId } }, { enabled });
   if (type !== "bot" && data.length === 0) return null;
 
