@@ -81,7 +81,7 @@ test("a device in use is never signed out, while one left for half a year is", a
 test("a job runs on one server at a time, and again when it is due", async () => {
   let runs = 0;
   const runners = [1, 2, 3].map(() => new JobRunner(server.context.db, server.context.log, server.now));
-  for (const runner of runners) runner.every("count", DAY_MS, async () => void runs++);
+  for (const runner of runners) runner.every("count", DAY_MS, async () => runs++);
   const runAll = () => Promise.all(runners.map((runner) => runner.runDue()));
   await runAll();
   await runAll();

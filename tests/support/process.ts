@@ -26,5 +26,11 @@ export async function spawnServer(env: Env, program = FROM_SOURCE) {
   await eventually(() => printed.includes("is running at") || child.exitCode !== null, 120_000);
   const url = printed.match(/is running at (\S+)/)?.[1];
   if (!url) throw new Error(`The server did not start: ${printed}`);
-  return { url, stop, [Symbol.asyncDispose]: async () => void (await stop("SIGTERM")) };
+  return {
+    url,
+    stop,
+    async [Symbol.asyncDispose]() {
+      await stop("SIGTERM");
+    },
+  };
 }

@@ -46,15 +46,20 @@ export class S3Service {
     for (const probe of probes) probe.stop(true);
 
     await this.service.start([
-      ...["weed", "server", `-dir=${dir}`, `-ip=${LOOPBACK}`, `-ip.bind=${LOOPBACK}`, ...ports],
-      ...[
-        "-s3",
-        `-s3.port=${port}`,
-        `-s3.config=${join(dir, "s3.json")}`,
-        "-s3.port.iceberg=0",
-        "-master.telemetry=false",
-      ],
-      ...["-volume.max=1000", "-master.volumeSizeLimitMB=64", "-volume.minFreeSpace=0"],
+      "weed",
+      "server",
+      `-dir=${dir}`,
+      `-ip=${LOOPBACK}`,
+      `-ip.bind=${LOOPBACK}`,
+      ...ports,
+      "-s3",
+      `-s3.port=${port}`,
+      `-s3.config=${join(dir, "s3.json")}`,
+      "-s3.port.iceberg=0",
+      "-master.telemetry=false",
+      "-master.volumeSizeLimitMB=64",
+      "-volume.max=1000",
+      "-volume.minFreeSpace=0",
     ]);
     await eventually(async () => (await fetch(`${this.url}/ready`, { method: "PUT" })).ok, 60_000);
     await eventually(async () => (await fetch(`${this.url}/ready/probe`, { method: "PUT", body: "x" })).ok, 60_000);

@@ -21,7 +21,7 @@ export class SocketConnection implements Connection {
   }
 
   emit<N extends ServerEventName>(name: N, payload: ServerEvents[N]): void {
-    this.socket.emit(name as string, payload);
+    this.socket.emit<string>(name, payload);
   }
 
   join(rooms: Room[]): void {

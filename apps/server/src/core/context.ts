@@ -124,7 +124,7 @@ export interface RateLimits {
 
 export interface Jobs {
   /** Runs at start if due, then at this interval, on one server at a time. A job finds its own work in the tables. */
-  every(name: string, intervalMs: number, run: () => Promise<void>): void;
+  every(name: string, intervalMs: number, run: () => Promise<unknown>): void;
 }
 
 /** The data folder, or an S3-compatible store. */
@@ -153,9 +153,9 @@ export interface Context {
   jobs: Jobs;
   files: FileStore;
   log: Logger;
-  now(): Date;
+  now: () => Date;
   /** Every address of a host name. */
-  resolveHost(hostname: string): Promise<string[]>;
+  resolveHost: (hostname: string) => Promise<string[]>;
   /** Runs at shutdown, while the database is still open. */
-  onStop(finish: () => void | Promise<void>): void;
+  onStop: (finish: () => void | Promise<void>) => void;
 }

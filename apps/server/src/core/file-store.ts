@@ -12,7 +12,7 @@ const PARTIAL = ".partial";
 
 function streamOf(content: Content): ReadableStream<Uint8Array> {
   if (content instanceof ReadableStream) return content;
-  return (content instanceof Blob ? content : new Blob([content as Uint8Array<ArrayBuffer>])).stream();
+  return (content instanceof Blob ? content : new Blob([content])).stream();
 }
 
 export function folderStore(root: string): FileStore {
@@ -48,7 +48,9 @@ export function folderStore(root: string): FileStore {
 
 function bucketStore(bucket: S3Client): FileStore {
   return {
-    write: async (key, content) => void (await bucket.write(key, new Response(streamOf(content)))),
+    async write(key, content) {
+      await bucket.write(key, new Response(streamOf(content)));
+    },
     open: (key) => bucket.file(key),
     remove: (key) => bucket.delete(key),
     async *keys() {

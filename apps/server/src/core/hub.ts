@@ -103,11 +103,7 @@ export class SocketHub implements Hub {
 
   emit<N extends ServerEventName>(to: Room[], name: N, payload: ServerEvents[N], except: string[] = []): void {
     // To Socket.IO, no rooms means everyone.
-    if (to.length > 0)
-      this.io
-        .to(to)
-        .except(except)
-        .emit(name as string, payload);
+    if (to.length > 0) this.io.to(to).except(except).emit(name, payload);
   }
 
   join(members: Room[], room: Room): void {

@@ -10,7 +10,7 @@ const LONGEST_POLL_MS = 60_000;
 interface Job {
   name: string;
   intervalMs: number;
-  run: () => Promise<void>;
+  run: () => Promise<unknown>;
   timer?: Timer;
   running?: Promise<void>;
 }
@@ -24,7 +24,7 @@ export class JobRunner implements Jobs {
     private readonly now: () => Date,
   ) {}
 
-  every(name: string, intervalMs: number, run: () => Promise<void>): void {
+  every(name: string, intervalMs: number, run: () => Promise<unknown>): void {
     this.jobs.push({ name, intervalMs, run });
   }
 

@@ -20,7 +20,9 @@ export async function startEmbedded(dataDir: string) {
 
   const workerData: EmbeddedWorkerData = { folder: join(dataDir, "database"), socketPath };
   const worker = new Worker(Bun.resolveSync(EMBEDDED_WORKER, "/"), { workerData });
-  resources.defer(async () => void (await worker.terminate()));
+  resources.defer(async () => {
+    await worker.terminate();
+  });
   await once(worker, "message");
   resources.defer(async () => {
     worker.postMessage("stop");

@@ -30,16 +30,8 @@ export function Page({
         <body>
           <main>
             <header>
-              <svg
-                aria-hidden="true"
-                viewBox="0 0 24 24"
-                fill="none"
-                stroke="currentColor"
-                stroke-width="1.8"
-                stroke-linejoin="round"
-              >
-                <path d="M6 3h12a3 3 0 0 1 3 3v9a3 3 0 0 1-3 3H8l-5 4V6a3 3 0 0 1 3-3z" />
-                <path d="M9 10h6v4H9zm1.25 0V8.5a1.75 1.75 0 0 1 3.5 0V10" stroke-width="1.5" />
+              <svg aria-hidden="true" viewBox="0 0 96 96" fill="currentColor" fill-rule="evenodd">
+                <path d="M32 24h32a12 12 0 0 1 12 12v20a12 12 0 0 1-12 12H42L29 78V67.6A12 12 0 0 1 20 56V36a12 12 0 0 1 12-12zm16 11a7 7 0 0 0-3.2 13.2L43 58h10l-1.8-9.8A7 7 0 0 0 48 35z" />
               </svg>
               <h1>{title}</h1>
               {lead && <p>{lead}</p>}

@@ -3,12 +3,12 @@ export const STYLE = `
 :root {
   color-scheme: light dark;
   --page: #ffffff; --raised: #f3f4f6; --divider: #e5e7eb; --border: #6b7280;
-  --text: #111827; --muted: #5f6673; --accent: #1264a3; --error: #b91c1c; --error-fill: #fef2f2;
+  --text: #111827; --muted: #5f6673; --accent: #1264a3; --on-accent: #ffffff; --error: #b91c1c; --error-fill: #fef2f2;
 }
 @media (prefers-color-scheme: dark) {
   :root {
     --page: #1a1d21; --raised: #2c2f33; --divider: #374151;
-    --text: #e5e7eb; --muted: #9ca3af; --accent: #5fb0ee; --error: #fca5a5; --error-fill: #450a0a;
+    --text: #e5e7eb; --muted: #a3aab5; --accent: #5fb0ee; --on-accent: #0d0f12; --error: #fca5a5; --error-fill: #450a0a;
   }
 }
 * { box-sizing: border-box; margin: 0; }
@@ -19,7 +19,7 @@ body {
 }
 main, form { display: grid; gap: 16px; width: 100%; max-width: 360px; grid-template-columns: minmax(0, 1fr); }
 header { display: grid; gap: 8px; justify-items: center; margin-bottom: 8px; text-align: center; overflow-wrap: anywhere; }
-header svg { width: 64px; height: 64px; padding: 14px; margin-bottom: 8px; border-radius: 16px; background: #1264a3; color: #fff; }
+header svg { width: 64px; height: 64px; margin-bottom: 8px; border-radius: 15px; background: #1264a3; color: #fff; }
 h1 { font-size: 1.75rem; line-height: 1.2; }
 p, small { color: var(--muted); }
 .field { display: grid; gap: 4px; }
@@ -36,7 +36,7 @@ button, a {
   display: grid; place-items: center; min-height: 48px; padding: 0 16px; border: 0; border-radius: 10px;
   background: none; color: var(--accent); font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer;
 }
-.filled { background: #1264a3; color: #fff; }
+.filled { background: var(--accent); color: var(--on-accent); }
 .outlined { border: 1px solid var(--border); }
 button:active, a:active { opacity: 0.7; }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
