@@ -61,7 +61,7 @@ const statement = (drafts: string, now: string, checked: boolean) => sql`
     left join lateral (
       select true as found from messages where sender_id = draft."senderId" and client_id = draft."clientId" limit 1
     ) repeat on true
-    where repeat.found is null and (${checked}::boolean or (
+    where repeat.found is null and (${sql.raw(String(checked))} or (
       not chat.unusual and sender.state = 'active' and sender.role <> 'subscriber'
       and (chat.type = 'secret') = (draft.ciphertext is not null)
       and (sender.device_id is null or sender.device_id = draft."deviceId")))
@@ -129,7 +129,7 @@ export function createGroupCommit(pool: Pool, now: () => Date) {
     const { rows } = await pool.query<Numbered>({
       name: "commit_messages",
       text,
-      values: [encode(drafts), false, at, at],
+      values: [encode(drafts), at, at],
     });
     return matchUp(drafts, rows, createdAt);
   }
