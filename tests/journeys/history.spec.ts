@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { button, field, numbered, privateChat, readUpTo, row, send, write } from "./support/conversation";
+import { button, chatRow, field, numbered, privateChat, readUpTo, row, send, write } from "./support/conversation";
 import { expect, shot, test } from "./support/fixtures";
 
 const line = (page: Page, number: number) => page.getByRole("article").getByText(`Line ${number}.`, { exact: true });
@@ -56,8 +56,7 @@ test("older pages and new messages never move what the reader is looking at", as
   let releaseOlder!: () => void;
   const older = new Promise<void>((resolve) => (releaseOlder = resolve));
   await page.route("**/messages?before=151", (route) => older.then(() => route.continue()));
-  const chatRow = page.getByRole("button", { name: /Ada Byron/ });
-  await chatRow.click();
+  await chatRow(page, "Ada Byron").click();
   await expect(line(page, 200)).toBeInViewport();
 
   await write(ada, chatId, "Line 201.");
@@ -79,7 +78,7 @@ test("older pages and new messages never move what the reader is looking at", as
 
   await test.step("the chat opens again at the unread divider, and only what shows is read", async () => {
     await button(page, "Back").click();
-    await chatRow.click();
+    await chatRow(page, "Ada Byron").click();
     await expect(page.getByRole("heading", { name: "Unread messages" })).toBeInViewport();
     await expect(line(page, 202)).toBeInViewport();
     await shot(page, "conversation-unread");

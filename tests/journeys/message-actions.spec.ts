@@ -1,6 +1,7 @@
 import { getInvite, invitePath, listMessages, removeMember, updateRelation } from "@messenger/contract";
 import {
   button,
+  chatRow,
   choose,
   field,
   groupChat,
@@ -38,7 +39,7 @@ test("acceptance 8: a channel's subscriber has no composer, but can react", asyn
   await ada.page.goto(`/chat/${chatId}`);
   await send(ada.page, "The ferry runs again from Monday.");
 
-  await bob.page.getByRole("button", { name: /Harbour News/ }).click();
+  await chatRow(bob.page, "Harbour News").click();
   const post = row(bob.page, "The ferry runs again");
   await expect(post).toContainText("Harbour News");
   await expect(bob.page.getByText("Only admins can post")).toBeVisible();
@@ -58,7 +59,7 @@ test("in a group, each action on a message shows live on another member's screen
   const chatId = await groupChat("group", "Weekend hike", ada, bob, cleo);
   await write(ada, await privateChat(ada, bob), "Just us");
   await write(cleo, chatId, "The forecast for Saturday looks clear.", "Route: https://example.com/ridge-trail");
-  for (const { page } of [ada, bob]) await page.getByRole("button", { name: /Weekend hike/ }).click();
+  for (const { page } of [ada, bob]) await chatRow(page, "Weekend hike").click();
   const { page } = ada;
   const forecast = (on = page) => row(on, "The forecast").first();
 
@@ -141,7 +142,7 @@ test("in a group, each action on a message shows live on another member's screen
     await expect(bob.page.getByText("This chat isn't available")).toBeVisible();
     await expect(page.getByText("Ada Byron removed Bob Stone").last()).toBeVisible();
     await button(bob.page, "Back to chats").click();
-    await bob.page.getByRole("button", { name: /Ada Byron/ }).click();
+    await chatRow(bob.page, "Ada Byron").click();
     await expect(forecast(bob.page)).toContainText("Forwarded");
   });
 

@@ -1,5 +1,5 @@
 import { listMessages, updateRelation, updateSettings } from "@messenger/contract";
-import { button, choose, field, privateChat, row, send, state, write } from "./support/conversation";
+import { button, chatRow, choose, field, privateChat, row, send, state, write } from "./support/conversation";
 import { expect, shot, test } from "./support/fixtures";
 
 test("acceptance 2: a private message arrives, and its tick shows delivered, then read", async ({ newPerson }) => {
@@ -11,10 +11,9 @@ test("acceptance 2: a private message arrives, and its tick shows delivered, the
 
   await field(ada.page).fill("hi");
   await button(ada.page, "Send").click();
-  const chatRow = bob.page.getByRole("button", { name: /Ada Byron/ });
-  await expect(chatRow).toContainText("hi");
+  await expect(chatRow(bob.page, "Ada Byron")).toContainText("hi");
   await expect(state(ada.page, "hi", "Delivered")).toBeVisible();
-  await chatRow.click();
+  await chatRow(bob.page, "Ada Byron").click();
   await expect(row(bob.page, "hi")).toBeVisible();
   await expect(state(ada.page, "hi", "Read")).toBeVisible();
 
@@ -23,7 +22,7 @@ test("acceptance 2: a private message arrives, and its tick shows delivered, the
     await field(bob.page).pressSequentially("Half a thought");
     await expect(button(ada.page, "Bob Stone typing…")).toBeVisible();
     await button(bob.page, "Back").click();
-    await chatRow.click();
+    await chatRow(bob.page, "Ada Byron").click();
     await expect(field(bob.page)).toHaveValue("Half a thought");
   });
 
@@ -132,6 +131,6 @@ test("a stranger can be added or blocked, and a request accepted or deleted", as
   await hearFrom("Percy Pest");
   await button(page, "Delete").click();
   await confirm("Delete");
-  await expect(page.getByRole("button", { name: /Rita Moss/ })).toBeVisible();
+  await expect(chatRow(page, "Rita Moss")).toBeVisible();
   await expect(page.getByText(/Percy Pest|Requests/)).toBeHidden();
 });

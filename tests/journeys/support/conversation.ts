@@ -60,3 +60,6 @@ export async function longPress(message: Locator) {
   await expect(message.page().getByRole("dialog")).toBeVisible();
   await message.page().mouse.up();
 }
+
+/** A chat's row in the chat list, where its time follows its title. An alert's banner has the title too. */
+export const chatRow = (page: Page, title: string) => button(page, new RegExp(`^${title} \\d+:\\d+`));

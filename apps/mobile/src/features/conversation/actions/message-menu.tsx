@@ -1,4 +1,4 @@
-import { canSendTo, standingIn, type Account, type PendingMessage } from "@messenger/client";
+import { canSendTo, describeMessage, standingIn, type Account, type PendingMessage } from "@messenger/client";
 import { updateGroup, type Message } from "@messenger/contract";
 import Copy from "lucide-react-native/icons/copy";
 import Forward from "lucide-react-native/icons/forward";
@@ -13,7 +13,9 @@ import { Keyboard } from "react-native";
 import { navigate } from "../../../navigation";
 import { closeMenu, confirm, copyText, showMenu, type MenuItem } from "../../../ui";
 import type { Conversation } from "../context";
+import { authorOf } from "../rows/author";
 import { EmojiPicker } from "./EmojiPicker";
+import { MessageSummary } from "./MessageSummary";
 import { offeredActions, type MessageAction } from "./offered";
 import { QuickReactions } from "./QuickReactions";
 import { mayReact, toggleReaction } from "./reacting";
@@ -81,8 +83,17 @@ export function showMessageMenu(conversation: Conversation, message: Message): v
 
   Keyboard.dismiss();
   showMenu({
-    header: mayReact(conversation, message) && (
-      <QuickReactions mine={message.myReactions ?? []} onPick={react} onMore={showPicker} />
+    header: (
+      <>
+        <MessageSummary
+          author={authorOf(chat, state, message.senderId).name}
+          at={message.createdAt}
+          text={describeMessage(message, state.profiles)}
+        />
+        {mayReact(conversation, message) && (
+          <QuickReactions mine={message.myReactions ?? []} onPick={react} onMore={showPicker} />
+        )}
+      </>
     ),
     items: actions.map((action, index) => ({ ...items[action], separated: index > 0 && index === firstChange })),
   });
