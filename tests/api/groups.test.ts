@@ -1,6 +1,7 @@
 import * as contract from "@messenger/contract";
 import { expect, test } from "bun:test";
 import { chatters, groupOf, pageOf, privateChat, textsOf, viewOf } from "../support/chats";
+import { askForDeletion } from "../support/people";
 import { refusalOf, useTestServer } from "../support/server";
 
 const server = await useTestServer();
@@ -29,6 +30,23 @@ test("a removed member gets no later event, is refused everything, and is barred
   expect(await textsOf(sam, chatId)).toEqual(["my last word", "after the removal"]);
   await ann.say(chatId, "welcome back");
   await sam.socket.next("message:new", ({ text }) => text === "welcome back");
+});
+
+test("an admin removed from a channel hears no more of their own posts", async () => {
+  const [ann, sam, cai] = await chatters(server, "Ann", "Sam", "Cai");
+  const chatId = await groupOf(ann, [sam, cai], "channel");
+  await ann.api(contract.setAdmin, { params: { chatId, userId: sam.id }, body: { isAdmin: true } });
+  const post = await sam.say(chatId, "news");
+  await cai.socket.request("reaction:set", { ...post, emojis: ["👍"] });
+  expect((await sam.socket.next("reaction:set")).senderId).toBe(sam.id);
+
+  await ann.api(contract.removeMember, { params: { chatId, userId: sam.id } });
+  await cai.socket.request("reaction:set", { ...post, emojis: ["🎉"] });
+  await ann.socket.request("message:delete", { ...post, scope: "everyone" });
+  await cai.socket.next("message:delete");
+  await ann.say(await privateChat(ann, sam), "marker");
+  await sam.socket.next("message:new", ({ text }) => text === "marker");
+  expect([sam.socket.received("reaction:set").length, sam.socket.received("message:delete").length]).toEqual([1, 0]);
 });
 
 test("a replaced invite link stops working", async () => {
@@ -70,6 +88,15 @@ test("an owner who leaves hands over to the oldest admin, else the oldest member
   expect((await viewOf(dee, chatId))!.membership.role).toBe("owner");
   await dee.api(contract.leaveChat, { params: { chatId } });
   expect((await viewOf(ben, chatId))!.membership.role).toBe("owner");
+});
+
+test("a group is not handed to an account that is being deleted while someone else is there", async () => {
+  const [ann, ben, cai] = await chatters(server, "Ann", "Ben", "Cai");
+  const chatId = await groupOf(ann, [ben, cai]);
+  await ann.api(contract.setAdmin, { params: { chatId, userId: ben.id }, body: { isAdmin: true } });
+  await askForDeletion(server, ben);
+  await ann.api(contract.leaveChat, { params: { chatId } });
+  expect((await viewOf(cai, chatId))!.membership.role).toBe("owner");
 });
 
 test("subscribers learn nothing of who posts, subscribes or reacts, and a channel with no admin closes", async () => {

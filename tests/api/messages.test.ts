@@ -1,9 +1,12 @@
 import { getMessage, getMessageOrigin, LIMITS, listReactors, syncAccount, updateMembership } from "@messenger/contract";
-import { describe, expect, test } from "bun:test";
+import { describe, expect, spyOn, test } from "bun:test";
 import { eq } from "drizzle-orm";
 import { users } from "../../apps/server/src/people/tables";
+import { postFile } from "../support/attachments";
 import { chatters, connected, groupOf, pageOf, privateChat, textsOf, viewOf } from "../support/chats";
+import { relate, setPrivacy } from "../support/people";
 import { refusalOf, useTestServer } from "../support/server";
+import { TestSocket } from "../support/user";
 
 const server = await useTestServer();
 
@@ -73,6 +76,53 @@ describe("sending", () => {
   });
 });
 
+describe("requests", () => {
+  async function deletedRequest() {
+    const { ann, ben, chatId } = await pair();
+    await setPrivacy(ben, { firstMessages: "requests" });
+    const request = await ann.say(chatId, "hello?");
+    await ben.api(updateMembership, { params: { chatId }, body: { clearedSeq: request.seq } });
+    return { ann, ben, chatId, request };
+  }
+
+  test("opening the chat of a deleted request does not accept its sender", async () => {
+    const { ann, ben, chatId } = await deletedRequest();
+    await privateChat(ben, ann);
+    await ann.say(chatId, "me again");
+    expect((await viewOf(ben, chatId))!.membership.isRequest).toBe(true);
+  });
+
+  test("what was sent during a block does not count as a conversation after it", async () => {
+    const { ann, ben, chatId } = await pair();
+    await privateChat(ben, ann);
+    await relate(ben, ann, { isBlocked: true });
+    await ann.say(chatId, "withheld");
+    await setPrivacy(ben, { firstMessages: "contacts" });
+    await relate(ben, ann, { isBlocked: false });
+    expect((await refusalOf(ann.say(chatId, "let me in"))).code).toBe("not_accepting_messages");
+  });
+
+  test("an accepted request goes on under a stricter setting, also after a block", async () => {
+    const { ann, ben, chatId } = await deletedRequest();
+    await ann.say(chatId, "me again");
+    await ben.api(updateMembership, { params: { chatId }, body: { accepted: true } });
+    await setPrivacy(ben, { firstMessages: "contacts" });
+    for (const isBlocked of [true, false]) await relate(ben, ann, { isBlocked });
+    await ann.say(chatId, "thanks");
+    expect(await textsOf(ben, chatId)).toEqual(["me again", "thanks"]);
+  });
+
+  test("editing a deleted request does not get its text through", async () => {
+    const { ann, ben, request } = await deletedRequest();
+    await ann.socket.request("message:edit", { ...request, text: "edited in" });
+    await ann.socket.request("reaction:set", { ...request, emojis: ["👋"] });
+    await ann.socket.next("message:edit");
+    await ann.say(await groupOf(ann, [ben]), "marker");
+    await ben.socket.next("message:new", ({ text }) => text === "marker");
+    expect(JSON.stringify(ben.socket.events)).not.toContain("edited in");
+  });
+});
+
 describe("history", () => {
   test("pages go before, after and around, and say what they cover", async () => {
     const { ann, ben, chatId } = await pair();
@@ -135,6 +185,18 @@ describe("changing a message", () => {
     server.advanceClock(2 * 3_600_000);
     const refusal = await refusalOf(ann.socket.request("message:edit", { chatId, seq: 1, text: "late" }));
     expect(refusal.code).toBe("edit_window_passed");
+  });
+
+  test("a deletion succeeds while the file store is away", async () => {
+    const { ann, ben, chatId } = await pair();
+    const { id: attachmentId } = await postFile(ann, new File(["minutes"], "minutes.txt"), { kind: "file" });
+    const sent = await ann.say(chatId, "", { attachmentId });
+    using removal = spyOn(server.context.files, "remove").mockRejectedValue(new Error("The file store is away"));
+    // The first server's own socket, since only its file store fails.
+    const socket = await new TestSocket(server.url, ann.token).opened();
+    await socket.request("message:delete", { ...sent, scope: "everyone" });
+    expect(removal).toHaveBeenCalled();
+    expect((await ben.socket.next("message:delete")).seq).toBe(sent.seq);
   });
 
   test("a forward is a separate copy that cannot be edited and names no source", async () => {

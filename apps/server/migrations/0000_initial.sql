@@ -124,6 +124,7 @@ CREATE TABLE "memberships" (
 	"device_id" uuid,
 	"role" text NOT NULL,
 	"state" text NOT NULL,
+	"taken_up" boolean DEFAULT false NOT NULL,
 	"is_bot" boolean DEFAULT false NOT NULL,
 	"rev" integer NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,

@@ -5,6 +5,7 @@ import type { Queryable } from "../core/context";
 import { messages } from "../messages/tables";
 import { raiseRevision } from "../people/revision";
 import { membershipOf, ofItsChat } from "./access";
+import { lockPair } from "./direct";
 import { chats, memberships } from "./tables";
 
 /**
@@ -12,6 +13,7 @@ import { chats, memberships } from "./tables";
  * then raises and returns the blocker's revision.
  */
 export async function beginBlockChange(tx: Queryable, blockerId: UserId, otherId: UserId, blocked: boolean) {
+  await lockPair(tx, blockerId, otherId);
   const theirs = alias(memberships, "theirs");
   const inSharedChat = and(
     eq(memberships.userId, blockerId),

@@ -1,5 +1,5 @@
 import { notFound, Refusal, type ChatId, type UserId } from "@messenger/contract";
-import { and, eq, gt, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import type { Context, Queryable } from "../core/context";
 import { askGateAbout } from "../privacy/gate";
 import { membershipOf, ofItsChat } from "./access";
@@ -16,6 +16,14 @@ const privateChatOf = (a: UserId, b: UserId): SQL =>
 export const otherSide = (chat: Pick<ChatRow, "ownerId" | "peerId">, userId: UserId): UserId =>
   chat.ownerId === userId && chat.peerId ? chat.peerId : chat.ownerId;
 
+/**
+ * Makes a block and the start of a direct chat take turns. A block guards the chats that it finds, and would miss one
+ * that was still being created. Take it before any other lock.
+ */
+export async function lockPair(tx: Queryable, a: UserId, b: UserId): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`pair:${[a, b].sort().join()}`}, 0))`);
+}
+
 /** Whether the subject has taken up a conversation with the viewer, in their private chat or in `chatId`. */
 export async function alreadyTalking(db: Queryable, subjectId: UserId, viewerId: UserId, chatId?: ChatId) {
   const rows = await db
@@ -25,9 +33,9 @@ export async function alreadyTalking(db: Queryable, subjectId: UserId, viewerId:
     .where(
       and(
         or(privateChatOf(subjectId, viewerId), chatId && eq(chats.id, chatId)),
-        gt(chats.lastSeq, 0),
         eq(memberships.userId, subjectId),
         eq(memberships.state, "active"),
+        eq(memberships.takenUp, true),
       ),
     );
   return rows.length > 0;
@@ -38,6 +46,7 @@ export function openPrivateChat(context: Context, userId: UserId, peerId: UserId
   if (userId === peerId) throw new Refusal("invalid_input", "You cannot open a chat with yourself.");
   return transact(context, async (work) => {
     const { tx } = work;
+    await lockPair(tx, userId, peerId);
     const peer = await askGateAbout(tx, { subjectId: peerId, viewerId: userId });
     const now = context.now();
     const [created] = peer.gone

@@ -38,6 +38,7 @@ export function updatePreferences(
     }
     if (accepted && membership.state === "request") {
       change.state = "active";
+      change.takenUp = true;
       work.afterCommit(() => receipts.release(actor, membership));
     }
 

@@ -65,6 +65,8 @@ export const memberships = pgTable(
     deviceId: uuid("device_id").$type<DeviceId>(),
     role: text("role").$type<Role>().notNull(),
     state: text("state").$type<MemberState>().notNull(),
+    /** In a direct chat: this side has written, accepted a request or let a message in. Opening the chat is not enough. */
+    takenUp: boolean("taken_up").notNull().default(false),
     isBot: boolean("is_bot").notNull().default(false),
     rev: integer("rev").notNull(),
     joinedAt: instant("joined_at").notNull(),

@@ -28,7 +28,9 @@ export async function transact<T>(context: Context, change: (work: Work) => Prom
     if (sqlState(error) === DEADLOCK && attempts > 1) return transact(context, change, attempts - 1);
     throw error;
   }
-  for (const effect of effects) await effect();
+  // Effects start in order and none waits for another. The change stands whatever becomes of them.
+  const report = (error: unknown) => context.log.warn({ err: error }, "A step after a commit failed");
+  await Promise.all(effects.map((effect) => Promise.try(effect).catch(report)));
   return result;
 }
 

@@ -7,6 +7,8 @@ import type { Work } from "../chats/transaction";
 import type { Room } from "../core/context";
 import { postNote } from "../messages/notes";
 import { announceRevision, raiseRevisions } from "../people/revision";
+import { users } from "../people/tables";
+import { userIsGone } from "../privacy/gate";
 
 export const ordinaryRole = (type: ChatType): Role => (type === "channel" ? "subscriber" : "member");
 
@@ -90,13 +92,23 @@ export async function dismiss(work: Work, chat: ChatRow, member: MembershipRow, 
   if (member.role === "owner" || chat.memberCount === 1) await handOver(work, chat);
 }
 
-/** To the oldest admin, else the oldest member. A channel with no admin closes, and a chat with no people goes. */
+/**
+ * To the oldest admin, else the oldest member, and to a suspended or departing account only as a last resort. A channel
+ * with no admin closes, and a chat with no people goes.
+ */
 async function handOver(work: Work, chat: ChatRow): Promise<void> {
   const [heir] = await work.tx
     .select({ userId: memberships.userId, role: memberships.role })
     .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
     .where(and(eq(memberships.chatId, chat.id), eq(memberships.state, "active"), eq(memberships.isBot, false)))
-    .orderBy(desc(eq(memberships.role, "admin")), memberships.joinedAt, memberships.userId)
+    .orderBy(
+      eq(memberships.role, "subscriber"),
+      userIsGone,
+      desc(eq(memberships.role, "admin")),
+      memberships.joinedAt,
+      memberships.userId,
+    )
     .limit(1);
 
   if (!heir) {

@@ -19,6 +19,9 @@ export function assertSealing(chat: ChatRow, isSealed: boolean, hasPlainContent:
   if (chat.type !== "secret" && isSealed) throw new Refusal("invalid_input", "Only a secret chat takes ciphertext.");
 }
 
+const takeUp = (tx: Queryable, chat: ChatRow, userId: UserId) =>
+  tx.update(memberships).set({ takenUp: true }).where(membershipOf(chat.id, userId));
+
 /** Decides, under the chat's lock, whether a member's message goes in and whether the other side gets it. */
 export async function admit(work: Work, member: Member): Promise<"deliver" | "withhold"> {
   const { chat, membership, standing } = member;
@@ -34,6 +37,7 @@ export async function admit(work: Work, member: Member): Promise<"deliver" | "wi
     throw new Refusal("not_accepting_messages", "This person isn't accepting messages from you.");
 
   if (membership.state === "request") await changeMembership(work, chat.id, standing.userId, { state: "active" });
+  await takeUp(work.tx, chat, standing.userId);
   if (outcome === "withhold") return outcome;
 
   const state = outcome === "request" ? "request" : "active";
@@ -42,7 +46,10 @@ export async function admit(work: Work, member: Member): Promise<"deliver" | "wi
     .from(memberships)
     .where(membershipOf(chat.id, peerId));
   if (theirs?.state !== state) await changeMembership(work, chat.id, peerId, { state });
-  if (state === "active") await work.tx.update(chats).set({ guarded: false }).where(eq(chats.id, chat.id));
+  if (state === "active") {
+    await takeUp(work.tx, chat, peerId);
+    await work.tx.update(chats).set({ guarded: false }).where(eq(chats.id, chat.id));
+  }
   return "deliver";
 }
 

@@ -14,7 +14,7 @@ import { changeMembership } from "../chats/own-state";
 import { transact } from "../chats/transaction";
 import type { Context } from "../core/context";
 import { assertNoBlockBetween, assertSealing } from "./admission";
-import { broadcast } from "./broadcast";
+import { announceChange } from "./broadcast";
 import { searchTermsOf } from "./commit";
 import { presentMessage, presentTo } from "./present";
 import { resolveMentions } from "./references";
@@ -23,7 +23,8 @@ import { hiddenMessages } from "./tables";
 import { findVisibleMessage, requireMessage } from "./visibility";
 
 export function editMessage(context: Context, actor: Actor, edit: RequestPayload<"message:edit">): Promise<Message> {
-  return transact(context, async ({ tx, afterCommit }) => {
+  return transact(context, async (work) => {
+    const { tx } = work;
     const { chat, standing } = await lockAsMember(tx, actor, edit.chatId);
     const stored = await requireMessage(tx, actor, edit);
     const current = presentMessage(stored, chat.type, actor.userId);
@@ -50,7 +51,7 @@ export function editMessage(context: Context, actor: Actor, edit: RequestPayload
       mentions: (await resolveMentions(tx, actor, { ...stored, text })) ?? null,
       editedAt: now,
     });
-    afterCommit(() => broadcast(context.hub, "message:edit", chat, revised));
+    await announceChange(work, "message:edit", chat, revised);
     return presentTo(tx, actor.userId, revised, chat.type);
   });
 }
@@ -64,10 +65,7 @@ export function deleteForEveryone(context: Context, actor: Actor, ref: MessageRe
       throw new Refusal("forbidden", "You can delete this message only for yourself.");
     }
     await assertNoBlockBetween(work.tx, chat, actor.userId, stored, "delete");
-    // Told first, so that clearing the file does not hold the event back.
-    const erased: (typeof stored)[] = [];
-    work.afterCommit(() => erased.forEach((marker) => broadcast(context.hub, "message:delete", chat, marker)));
-    erased.push(...(await erase(work, chat, [stored])));
+    for (const marker of await erase(work, chat, [stored])) await announceChange(work, "message:delete", chat, marker);
   });
 }
 

@@ -15,7 +15,7 @@ import { transact } from "../chats/transaction";
 import type { Context } from "../core/context";
 import { entitlement } from "../premium/entitlement";
 import { assertNoBlockBetween, assertSealing } from "./admission";
-import { broadcast } from "./broadcast";
+import { announceChange } from "./broadcast";
 import { presentMessage } from "./present";
 import { summarise, type Choice } from "./reaction-summary";
 import { revise } from "./revise";
@@ -32,7 +32,8 @@ const isSame = (a: Choice, b: Choice | undefined) =>
 
 /** Replaces these people's reactions to one message, as one revision of its chat. */
 export function storeReactions(context: Context, ref: MessageRef, choices: Choice[]): Promise<StoredMessage> {
-  return transact(context, async ({ tx, afterCommit }) => {
+  return transact(context, async (work) => {
+    const { tx } = work;
     const chat = await lockChat(tx, ref.chatId);
     const [message] = await tx.select(messageColumns).from(messages).where(messageAt(ref));
     if (!message || message.deletedAt) throw notFound("Message");
@@ -65,7 +66,7 @@ export function storeReactions(context: Context, ref: MessageRef, choices: Choic
     });
     const revised = await revise(tx, chat, ref.seq, { reactionSummary });
     const reactors = new Map(changed.map(({ userId, emojis }) => [userId, emojis]));
-    afterCommit(() => broadcast(context.hub, "reaction:set", chat, revised, { reactors }));
+    await announceChange(work, "reaction:set", chat, revised, reactors);
     return revised;
   });
 }

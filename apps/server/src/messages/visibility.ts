@@ -3,6 +3,7 @@ import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from "drizzl
 import { inMyChats, ofItsChat, type Actor } from "../chats/access";
 import { chats, memberships, type MembershipRow } from "../chats/tables";
 import type { Queryable } from "../core/context";
+import { relations } from "../people/tables";
 import { hiddenMessages, messages, type MessageRow } from "./tables";
 
 /** All but the search vector, which only the database reads. */
@@ -23,6 +24,12 @@ const visibleTo = (reader: Reader): SQL => sql`${messages.chatId} = ${reader.cha
 
 /** A condition on `messages` and a row of `memberships`: that member may see that message, deleted or not. */
 export const visibleToMember: SQL = visibleTo(memberships);
+
+/** A condition on `messages`, `memberships` and `chats`: not a group post by someone whom that member blocks. */
+export const notFoldedAway: SQL = sql`(${chats.type} <> 'group' or not exists (
+  select from ${relations}
+  where ${relations.ownerId} = ${memberships.userId} and ${relations.otherId} = ${messages.senderId}
+    and ${relations.isBlocked}))`;
 
 export const messageAt = ({ chatId, seq }: MessageRef) => and(eq(messages.chatId, chatId), eq(messages.seq, seq));
 

@@ -2,6 +2,7 @@ import { NO_SECRET_KEY_MESSAGE, Refusal, type ChatId, type SecretEnd, type UserI
 import { and, desc, eq, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
 import { devices, sessions } from "../accounts/tables";
 import { inMyChats, ofItsChat } from "../chats/access";
+import { lockPair } from "../chats/direct";
 import { changeMembership } from "../chats/own-state";
 import { chats, memberships } from "../chats/tables";
 import { transact } from "../chats/transaction";
@@ -47,6 +48,7 @@ export function openSecretChat(context: Context, viewer: Viewer, peerId: UserId)
   if (peerId === viewer.userId) throw new Refusal("invalid_input", "You cannot open a chat with yourself.");
   return transact(context, async (work) => {
     const { tx } = work;
+    await lockPair(tx, viewer.userId, peerId);
     const mine = await lockEnd(tx, eq(devices.id, viewer.deviceId));
     if (!mine) throw new Refusal("conflict", "This device has not published its key.");
     const existing = await findOpenChat(tx, viewer, peerId);
