@@ -16,7 +16,9 @@ import { TOTP } from "otpauth";
 import { refusalOf, useTestServer } from "../support/server";
 import { createAccount, enterPassword, PASSWORD, SignInSheet } from "../support/sign-in";
 
-const server = await useTestServer({ rateTiers: { guess: { points: 5, seconds: 300 } } });
+const server = await useTestServer({
+  rateTiers: { guess: { points: 5, seconds: 300 }, guessCode: { points: 3, seconds: 86_400 } },
+});
 const codeOf = async (attempt: Promise<unknown>) => (await refusalOf(attempt)).code;
 
 test("an account signs in again however its name is typed, and other devices hear of it", async () => {
@@ -49,12 +51,14 @@ test("a short password, a blank or unstorable name and a taken name each say wha
   expect(await attempt(account.toUpperCase(), PASSWORD)).toContain("taken");
 });
 
-test("guessing is throttled, even once the guess is right", async () => {
-  const { account } = await createAccount(server.url);
+test("guessing is throttled, even once the guess is right, but a recovery code still lets the owner in", async () => {
+  const { account, recoveryCodes } = await createAccount(server.url);
   for (let guess = 0; guess < 5; guess++) await enterPassword(server.nextUrl(), account, `guess ${guess}`);
   const sheet = await enterPassword(server.url, account);
   expect([sheet.status, sheet.returned]).toEqual([429, false]);
   expect(sheet.error).toContain("Try again in 5 minutes");
+  await sheet.follow("Use a recovery code");
+  expect((await sheet.submit({ account, password: "a new password", code: recoveryCodes[0]! })).returned).toBe(true);
 });
 
 test("the page returns only to the app", async () => {
@@ -136,6 +140,10 @@ test("two-step sign-in asks for a code, never takes one twice, and accepts a rec
   await sheet.submit({ code: code().replace(/^.../, "$& ") });
   expect((await sheet.session()).id).toBe(user.id);
   expect((await (await enterPassword(server.url, account)).submit({ code: recoveryCodes[0]! })).returned).toBe(true);
+
+  const guessing = await enterPassword(server.url, account);
+  for (let guess = 0; guess < 3; guess++) await guessing.submit({ code: "not a code" });
+  expect(guessing.error).toContain("Try again in 24 hours");
 
   await user.api(disableTwoStep, { body: { currentPassword: PASSWORD } });
   expect((await enterPassword(server.url, account)).returned).toBe(true);

@@ -5,6 +5,7 @@ import type { RateTier, RateTiers } from "./rate-tiers";
 
 function describeWait(ms: number): string {
   const seconds = Math.ceil(ms / 1000);
+  if (seconds > 90 * 60) return `${Math.ceil(seconds / 3600)} hours`;
   return seconds > 90 ? `${Math.ceil(seconds / 60)} minutes` : `${seconds} second${seconds === 1 ? "" : "s"}`;
 }
 

@@ -12,9 +12,11 @@ const RATE_TIERS = {
   upload: { points: 120, seconds: 60 },
   uploadChunk: { points: 3000, seconds: 60 },
   download: { points: 3000, seconds: 60 },
-  guess: { points: 10, seconds: 300 },
+  guess: { points: 10, seconds: 900 },
   /** Wrong passwords for one account from all addresses together. */
   guessAccount: { points: 100, seconds: 3600 },
+  /** Wrong second-step codes. There are only a million, so the count must stay low over weeks. */
+  guessCode: { points: 20, seconds: 86_400 },
   /** Sign-in pages and code exchanges from one address, which a whole office may share. */
   signIn: { points: 120, seconds: 300 },
   signUp: { points: 30, seconds: 3600 },

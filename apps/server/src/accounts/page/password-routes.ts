@@ -19,7 +19,6 @@ import {
   limitGuesses,
   passwordMatches,
   updateCredentials,
-  type Credentials,
 } from "../passwords";
 import { spendRecoveryCode } from "../recovery-codes";
 import { endSessions } from "../sessions";
@@ -42,28 +41,23 @@ export function servePasswordPages(context: Context): void {
   const { config, db, http, limits } = context;
   const platform = config.oidc !== undefined;
 
-  /** One address runs out of tries long before the account does, so a stranger cannot easily lock its owner out. */
-  async function prove(step: Step, name: string, isRight: (account: Credentials | undefined) => Promise<boolean>) {
-    const account = await findByAccountName(db, name);
-    const right = await limitGuesses(
-      limits,
-      [
-        ["guess", `${http.addressOf(step.c)} ${name}`],
-        ["guessAccount", name],
-      ],
-      () => isRight(account),
-    );
-    return right ? account?.userId : undefined;
-  }
-
   const finish = (step: Step, userId: UserId) =>
     platform && step.typed.link ? handOver(context, step, userId) : returnToApp(context, step, userId);
 
   async function signIn(step: Step): Promise<Response> {
     const { account, password } = signInForm.parse(step.typed);
-    const userId = await prove(step, account, (found) => passwordMatches(found, password));
-    if (!userId) throw new Refusal("wrong_credentials", "That account name or password isn't right.");
-    return (await secondStepFor(context, step, userId)) ?? finish(step, userId);
+    const found = await findByAccountName(db, account);
+    // One address runs out of tries long before the account does, so it cannot lock the owner out.
+    const right = await limitGuesses(
+      limits,
+      [
+        ["guess", `${http.addressOf(step.c)} ${account}`],
+        ["guessAccount", account],
+      ],
+      () => passwordMatches(found, password),
+    );
+    if (!found || !right) throw new Refusal("wrong_credentials", "That account name or password isn't right.");
+    return (await secondStepFor(context, step, found.userId)) ?? finish(step, found.userId);
   }
 
   async function createAccount({ c, flow, typed }: Step): Promise<Response> {
@@ -83,7 +77,10 @@ export function servePasswordPages(context: Context): void {
 
     const right = await limitGuesses(
       limits,
-      [["guess", `second-step ${account.userId}`]],
+      [
+        ["guess", `second-step ${account.userId}`],
+        ["guessCode", account.userId],
+      ],
       async () => (await spendTotpCode(context, account, code)) || spendRecoveryCode(db, account.userId, code),
     );
     if (!right) throw new Refusal("wrong_credentials", "That code isn't right, or has been used.");
@@ -94,16 +91,16 @@ export function servePasswordPages(context: Context): void {
   async function resetPassword(step: Step): Promise<Response> {
     const { account, code, password } = resetForm.parse(step.typed);
     const passwordHash = await hashPassword(password);
-    const userId = await prove(step, account, (found) =>
-      db.transaction(async (tx) => {
-        if (!found || !(await spendRecoveryCode(tx, found.userId, code))) return false;
-        await updateCredentials(tx, found.userId, { passwordHash });
-        return true;
-      }),
-    );
-    if (!userId) throw new Refusal("wrong_credentials", "That account name or recovery code isn't right.");
-    await endSessions(context, userId);
-    return (await secondStepFor(context, step, userId)) ?? finish(step, userId);
+    const found = await findByAccountName(db, account);
+    // Recovery codes are too long to guess, so this has no limit for the account that strangers could use up.
+    const right = await db.transaction(async (tx) => {
+      if (!found || !(await spendRecoveryCode(tx, found.userId, code))) return false;
+      await updateCredentials(tx, found.userId, { passwordHash });
+      return true;
+    });
+    if (!found || !right) throw new Refusal("wrong_credentials", "That account name or recovery code isn't right.");
+    await endSessions(context, found.userId);
+    return (await secondStepFor(context, step, found.userId)) ?? finish(step, found.userId);
   }
 
   /** A page and the form that it posts to itself. */
