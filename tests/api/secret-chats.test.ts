@@ -4,6 +4,7 @@ import {
   FILE_CHUNK_BYTES,
   leaveChat,
   listMessages,
+  logOut,
   NO_SECRET_KEY_MESSAGE,
   publishDeviceKey,
   startSecretChat,
@@ -195,6 +196,24 @@ describe("a secret chat", () => {
     await b.account.sync();
     expect(b.state.chats).toEqual({});
     expect(JSON.stringify(b.link.packets)).not.toContain(chatId);
+  });
+
+  test("is erased from the server once neither device can open it", async () => {
+    const { alice, bob, b, chatId, say } = await secretChat();
+    await say("for now");
+    await shows(b, chatId, ["for now"]);
+    async function rowsAfterTidying() {
+      for (let round = 0; round < 2; round++) {
+        server.advanceClock(2 * 3_600_000);
+        await server.runJobs();
+      }
+      return server.context.db.$count(messages, eq(messages.chatId, chatId));
+    }
+
+    await alice.api(logOut);
+    expect(await rowsAfterTidying()).toBe(1);
+    await bob.api(leaveChat, { params: { chatId } });
+    expect(await rowsAfterTidying()).toBe(0);
   });
 
   test.each(["sessionEnded", "keyChanged", "left"])("closes for the other side when %s", async (reason) => {

@@ -1,5 +1,6 @@
 import type { ChatId } from "@messenger/contract";
-import { and, between, eq, isNotNull } from "drizzle-orm";
+import { and, between, eq, isNotNull, sql } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { releaseAttachments } from "../attachments/release";
 import { botUpdates } from "../bots/tables";
 import { chats, memberships } from "../chats/tables";
@@ -23,6 +24,14 @@ async function purgeMessages(context: Context, chatId: ChatId, lastSeq: number):
   }
 }
 
+async function purgeRows({ db }: Context, table: PgTable & { chatId: PgColumn }, chatId: ChatId): Promise<void> {
+  const some = sql`ctid = any (array(select ctid from ${table} where ${table.chatId} = ${chatId} limit ${STEP}))`;
+  for (;;) {
+    const { rowCount } = await db.delete(table).where(some);
+    if (!rowCount) return;
+  }
+}
+
 /** Clears all that deleted chats held. The chat's own row goes last, so an interrupted purge resumes. */
 export async function purgeDeletedChats(context: Context): Promise<void> {
   const { db } = context;
@@ -30,7 +39,7 @@ export async function purgeDeletedChats(context: Context): Promise<void> {
     await purgeMessages(context, chat.id, chat.lastSeq);
     await removeAvatar(context.files, chat.avatarKey);
     for (const table of [reactions, hiddenMessages, botUpdates, memberships]) {
-      await db.delete(table).where(eq(table.chatId, chat.id));
+      await purgeRows(context, table, chat.id);
     }
     await db.delete(chats).where(eq(chats.id, chat.id));
   }

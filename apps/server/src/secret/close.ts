@@ -1,6 +1,6 @@
 import type { ClosedReason, DeviceId } from "@messenger/contract";
-import { and, eq, inArray, isNull } from "drizzle-orm";
-import { ofItsChat } from "../chats/access";
+import { and, eq, inArray, isNotNull, isNull, notExists } from "drizzle-orm";
+import { chatIsVisible, ofItsChat } from "../chats/access";
 import { changeInfo } from "../chats/info";
 import { chats, memberships } from "../chats/tables";
 import { transact, type Work } from "../chats/transaction";
@@ -26,4 +26,18 @@ export function closeSecretChats(context: Context, deviceIds: DeviceId[], reason
     await work.tx.update(devices).set({ identityPublicKey: null }).where(inArray(devices.id, deviceIds));
     await closeChatsOf(work, deviceIds, reason);
   });
+}
+
+/** Hands the closed secret chats that no device can open any more to the job that clears deleted chats. */
+export async function discardAbandonedChats(context: Context): Promise<void> {
+  const { db } = context;
+  const readers = db
+    .select()
+    .from(memberships)
+    .innerJoin(devices, eq(devices.id, memberships.deviceId))
+    .where(and(ofItsChat, chatIsVisible));
+  await db
+    .update(chats)
+    .set({ deletedAt: context.now() })
+    .where(and(eq(chats.type, "secret"), isNotNull(chats.closedReason), isNull(chats.deletedAt), notExists(readers)));
 }

@@ -3,8 +3,10 @@ import { and, eq, sql } from "drizzle-orm";
 import { devices } from "../accounts/tables";
 import { transact } from "../chats/transaction";
 import type { Context } from "../core/context";
-import { closeChatsOf } from "./close";
+import { closeChatsOf, discardAbandonedChats } from "./close";
 import { openSecretChat } from "./start";
+
+const DISCARD_EVERY_MS = 3_600_000;
 
 export function registerSecretChats(context: Context): void {
   context.http.serve(publishDeviceKey, "write", ({ viewer: { deviceId }, body: { publicKey } }) =>
@@ -22,4 +24,6 @@ export function registerSecretChats(context: Context): void {
   context.http.serve(startSecretChat, "create", async ({ viewer, body }) => ({
     chatId: await openSecretChat(context, viewer, body.userId),
   }));
+
+  context.jobs.every("discard-secret-chats", DISCARD_EVERY_MS, () => discardAbandonedChats(context));
 }
