@@ -13,7 +13,7 @@ export const CONFIRM_PATH = "/auth/confirm";
 export const NATIVE_REDIRECT_URI = `${APP_SCHEME}://signed-in`;
 export const WEB_REDIRECT_PATH = "/signed-in";
 
-export const platformSchema = z.enum(["ios", "android", "web"]);
+const platformSchema = z.enum(["ios", "android", "web"]);
 
 /** A one-use code from the sign-in page, with the PKCE verifier that it is bound to. */
 export const signInProofSchema = z.object({

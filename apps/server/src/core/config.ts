@@ -4,7 +4,7 @@ import { z } from "zod";
 /** A fault that the operator can put right. It is printed as one line, without a stack. */
 export class OperatorError extends Error {}
 
-export const isLoopback = (host: string) => ["localhost", "127.0.0.1", "::1", "[::1]"].includes(host);
+const isLoopback = (host: string) => ["localhost", "127.0.0.1", "::1", "[::1]"].includes(host);
 
 const port = z.coerce.number({ error: "must be a port number" }).int().min(0).max(65_535);
 const flag = z.stringbool({ error: "must be true or false" }).default(false);
