@@ -70,6 +70,20 @@ test("while locked, a chat, invite or settings link shows only the lock, and ope
 
   expect(await setInFront(page, false)).toBe("Secure Messenger");
   expect(await setInFront(page, true)).toContain("Your test result");
+
+  await press(page, "Back", "Settings", "App lock");
+  await enter(page, "0000");
+  await expect(shown(page, "Wrong passcode.")).toBeVisible();
+  await enter(page, PASSCODE);
+  await press(page, "Change passcode");
+  await enter(page, "7777");
+  await enter(page, "7777");
+  await press(page, "Lock now");
+  await enter(page, "7777");
+  await press(page, "Turn off app lock");
+  await expect(button(page, "Set a passcode")).toBeVisible();
+  await page.reload();
+  await expect(button(page, "Set a passcode")).toBeVisible();
 });
 
 test("leaving locks an open dialog away, and wrong tries earn a wait that survives a restart", async ({

@@ -134,7 +134,9 @@ test("contacts are added, searched and removed, and a profile lists groups in co
   await shown(page, `@${zoe.username}`).click();
   await expect(shown(page, "Night swimmers")).toBeVisible();
   await shot(page, "profile-groups");
-  await press(page, "Notifications", "Back", "Remove contact", "Back");
+  await press(page, "Notifications");
+  await expect(page).toHaveURL(/notifications/);
+  await press(page, "Back", "Remove contact", "Back");
   await expect(shown(page, "No contacts yet")).toBeVisible();
 
   await page.goto("/profile/not-an-id");

@@ -65,8 +65,8 @@ export function CropFrame({ photo, crop, onChange }: CropFrameProps) {
         }}
         onResponderMove={follow}
       >
-        <View style={[styles.photo, placement]}>
-          <Image source={photo.uri} alt="Your photo" cachePolicy="none" allowDownscaling={false} style={styles.fill} />
+        <View aria-hidden style={[styles.photo, placement]}>
+          <Image source={photo.uri} cachePolicy="none" allowDownscaling={false} style={styles.fill} />
         </View>
       </View>
       <View style={styles.zoom}>

@@ -66,7 +66,7 @@ export function ChangePasswordScreen() {
           autoComplete="new-password"
           onSubmitEditing={submit}
         />
-        <Notice text="Your other devices are signed out, and their secret chats are lost." />
+        <Notice text="This signs out your other devices, which lose their secret chats." />
       </Block>
     </Screen>
   );

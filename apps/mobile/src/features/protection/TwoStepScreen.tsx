@@ -16,7 +16,7 @@ import { Challenge, PASSWORD_FIELD } from "./Challenge";
 
 type Enrolment = EndpointResponse<typeof beginTwoStep>;
 
-const OTHERS_SIGNED_OUT = "Your other devices are signed out.";
+const OTHERS_SIGNED_OUT = "This signs out your other devices.";
 
 function Lead({ title, text }: { title: string; text: string }) {
   return (
