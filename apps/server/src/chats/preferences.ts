@@ -43,6 +43,8 @@ export function updatePreferences(
     }
 
     await changeMembership(work, chatId, actor.userId, change);
+    // Without the chat's lock, a removal may have got in first. It locks the account too, so none can from here on.
+    if (!mayChangeState) await requireMember(work.tx, actor, chatId);
     if (pinned && !membership.pinnedAt) await assertRoomForPin(work, actor, chatId);
   });
 }
