@@ -3,10 +3,10 @@ import { endpoint } from "./endpoint";
 import { instantSchema } from "./ids";
 import { storableString } from "./text";
 
-export const productSchema = z.object({ id: z.string(), title: z.string(), periodDays: z.int() });
+const productSchema = z.object({ id: z.string(), title: z.string(), periodDays: z.int() });
 export type Product = z.infer<typeof productSchema>;
 
-export const subscriptionSchema = z.object({
+const subscriptionSchema = z.object({
   productId: z.string(),
   /** "grace": a renewal failed, and the benefits go on for now. "cancelled": it runs out its period, then expires. */
   status: z.enum(["active", "grace", "expired", "cancelled"]),
@@ -16,7 +16,7 @@ export const subscriptionSchema = z.object({
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
-export const entitlementSchema = z.object({ isPremium: z.boolean(), subscription: subscriptionSchema.nullable() });
+const entitlementSchema = z.object({ isPremium: z.boolean(), subscription: subscriptionSchema.nullable() });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const listProducts = endpoint({

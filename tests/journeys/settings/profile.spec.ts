@@ -144,7 +144,7 @@ test("contacts are added, searched and removed, and a profile lists groups in co
   await page.goto(`/profile/${zoe.id}`);
   await press(page, "Secret chat");
   await expect(shown(page, "This contact can't receive secret chats yet.")).toBeVisible();
-  await press(page, "Message");
+  await press(page, "OK", "Message");
   await expect(field(page, "Message")).toBeVisible();
 });
 

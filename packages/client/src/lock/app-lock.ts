@@ -12,7 +12,7 @@ const RETURN_GRACE_MS = 3000;
 
 type Preferences = Pick<LockRecord, "autoLockMs" | "biometrics">;
 
-export interface LockState extends Preferences {
+interface LockState extends Preferences {
   enabled: boolean;
   /** Set while wrong tries have earned a wait. It is for showing a countdown: a timer ends the wait. */
   retryAt: number | null;

@@ -1,2 +1,2 @@
-export { AUTO_LOCK_DELAYS_MS, openAppLock, type AppLock, type LockState } from "./app-lock";
+export { AUTO_LOCK_DELAYS_MS, openAppLock, type AppLock } from "./app-lock";
 export { PASSCODE_LENGTH } from "./passcode";
