@@ -216,6 +216,14 @@ describe("changing a message", () => {
     expect((await refusalOf(ben.socket.request("message:edit", { ...copy, text: "mine" }))).code).toBe("forbidden");
   });
 
+  test("a forward cannot name one chat twice to get round the rate limit", async () => {
+    const { ann, chatId } = await pair();
+    const source = await ann.say(chatId, "once");
+    const targets = ["a", "b"].map((clientId) => ({ chatId, clientId }));
+    expect((await refusalOf(ann.socket.request("message:forward", { source, targets }))).code).toBe("invalid_input");
+    expect(await textsOf(ann, chatId)).toEqual(["once"]);
+  });
+
   test("mentions resolve to members only, and a reply counts as one", async () => {
     const [ann, ben, cai, eve] = await chatters(server, "Ann", "Ben", "Cai", "Eve");
     const chatId = await groupOf(ann, [ben, cai]);

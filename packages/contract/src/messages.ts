@@ -102,7 +102,9 @@ export const forwardSchema = z.object({
   targets: z
     .array(z.object({ chatId: chatIdSchema, clientId: clientIdSchema }))
     .min(1)
-    .max(LIMITS.forwardTargets),
+    .max(LIMITS.forwardTargets)
+    // A forward counts once against the rate limit, so ten copies in one chat would multiply it.
+    .refine((targets) => new Set(targets.map(({ chatId }) => chatId)).size === targets.length, "Choose each chat once"),
 });
 
 export const editSchema = messageRefSchema.extend({
