@@ -76,6 +76,19 @@ test("older pages and new messages never move what the reader is looking at", as
   await expect(page.getByRole("main").last().getByText("80", { exact: true })).toBeVisible();
   expect(await top(page, 160)).toBeCloseTo(before, 0);
 
+  await test.step("nor does a visit to another screen", async () => {
+    await button(page, /^Ada Byron/).click();
+    await expect(field(page)).toBeHidden();
+    await button(page, "Back").click();
+    await expect(line(page, 160)).toBeVisible();
+    await expect.poll(() => top(page, 160)).toBeCloseTo(before, 0);
+  });
+
+  await test.step("text can be selected", async () => {
+    await line(page, 160).click({ clickCount: 3 });
+    expect(await page.evaluate("getSelection().toString()")).toContain("Line 160.");
+  });
+
   await test.step("the chat opens again at the unread divider, and only what shows is read", async () => {
     await button(page, "Back").click();
     await chatRow(page, "Ada Byron").click();

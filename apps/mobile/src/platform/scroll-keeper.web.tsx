@@ -114,6 +114,8 @@ export const useScrollKeeper: UseScrollKeeper = <Item extends KeptRow>(options: 
       contentContainerStyle: { flexGrow: 1, justifyContent: "flex-end" } as const,
       // The browser's keyboard has no drag to dismiss it, and "interactive" would close it on every scroll.
       keyboardDismissMode: "none" as const,
+      // Turns off the gesture handler around the list, which stops text selection and restyles every row on each render.
+      enabled: false,
     }),
     [],
   );

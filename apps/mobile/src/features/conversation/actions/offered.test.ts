@@ -1,4 +1,3 @@
-import { expect, test } from "bun:test";
 import { offeredActions } from "./offered";
 
 const HOUR = 3_600_000;

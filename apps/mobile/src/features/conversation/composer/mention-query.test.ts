@@ -1,4 +1,3 @@
-import { expect, test } from "bun:test";
 import { completeMention, mentionAt } from "./mention-query";
 
 test("a mention is the @name that the caret stands in", () => {

@@ -1,4 +1,3 @@
-import { expect, test } from "bun:test";
 import { findSpans } from "./spans";
 
 const marks = (text) => findSpans(text).flatMap((span) => span.url ?? span.username ?? []);

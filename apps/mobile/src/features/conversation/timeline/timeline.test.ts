@@ -1,4 +1,3 @@
-import { describe, expect, test } from "bun:test";
 import { buildTimeline } from "./timeline";
 
 const NOON = new Date(2027, 0, 6, 12).getTime();

@@ -1,8 +1,8 @@
 import { openChat } from "@messenger/contract";
 import { afterEach, expect, test } from "bun:test";
-import { closeDevices, startDevice } from "../../../../../../tests/support/device";
-import { eventually, useTestServer } from "../../../../../../tests/support/server";
-import { createReader } from "./reader";
+import { closeDevices, startDevice } from "../support/device";
+import { eventually, useTestServer } from "../support/server";
+import { createReader } from "../../apps/mobile/src/features/conversation/timeline/reader";
 
 const server = await useTestServer();
 afterEach(closeDevices);
