@@ -12,6 +12,8 @@ export default defineConfig({
   reporter: "list",
   use: {
     viewport: { width: 390, height: 844 },
+    // It would hide requests from `page.route`. The journeys that need it allow it.
+    serviceWorkers: "block",
     locale: "en-US",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",

@@ -1,4 +1,4 @@
-import "./src/no-eval";
+import "./src/platform/startup";
 import { registerRootComponent } from "expo";
 import { App } from "./src/App";
 

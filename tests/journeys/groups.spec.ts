@@ -120,5 +120,5 @@ test("members past the first hundred load as the list scrolls", async ({ newPers
   await expect(async () => {
     await owner.page.mouse.wheel(0, 4000);
     await expect(owner.page.getByText(`@${last.username}`, { exact: true })).toBeVisible({ timeout: 250 });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 });

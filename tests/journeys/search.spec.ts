@@ -18,9 +18,9 @@ test("acceptance 10: a search result opens the chat at that message", async ({ n
   await button(page, "Search").click();
   const field = page.getByRole("textbox", { name: "Search" });
   await field.fill("beij");
-  await expect(page.getByTestId("match")).toHaveText("Beij");
+  await expect(page.getByTestId("match")).toHaveText(["Beij"]);
   await field.fill("北京");
-  await expect(page.getByTestId("match")).toHaveText("北京");
+  await expect(page.getByTestId("match")).toHaveText(["北京"]);
   await field.fill("zeppelin");
   await expect(page.getByText("Nothing found")).toBeVisible();
 
@@ -35,7 +35,7 @@ test("acceptance 10: a search result opens the chat at that message", async ({ n
   await context.setOffline(true);
   await field.fill("march");
   await expect(page.getByText("searching only the messages saved on this device")).toBeVisible();
-  await expect(page.getByTestId("match")).toHaveText("March");
+  await expect(page.getByTestId("match")).toHaveText(["March"]);
 });
 
 test("a secret chat is searched on the device", async ({ newPerson }) => {

@@ -3,7 +3,7 @@ import { expect, shot, test } from "./support/fixtures";
 import { button, writeTo } from "./support/scenes";
 
 test("acceptance 1: a new user signs in, takes a username and has no chats yet", async ({ newPage }) => {
-  const page = await newPage();
+  const page = await newPage({ serviceWorkers: "allow" });
   const complaints: string[] = [];
   page.on("console", (line) => ["warning", "error"].includes(line.type()) && complaints.push(line.text()));
   await page.reload();
@@ -40,10 +40,13 @@ test("an unreachable sign-in says so", async ({ newPage }) => {
   await shot(page, "sign-in-unreachable");
 });
 
-test("one tab is live at a time, and only a refused token returns to Sign-in", async ({ newPerson, server }) => {
-  const ada = await newPerson("Ada");
+test("one tab is live at a time, the app opens without its server, and only a refused token signs out", async ({
+  newPerson,
+  server,
+}) => {
+  const ada = await newPerson("Ada", { serviceWorkers: "allow" });
   await writeTo(await server.createUser("Ben"), ada, "Still here?");
-  await expect(ada.page.getByText("Still here?")).toBeVisible();
+  await expect(ada.page.getByRole("main").getByText("Still here?")).toBeVisible();
 
   const second = await ada.context.newPage();
   await second.goto("/no/such/page");
@@ -53,8 +56,10 @@ test("one tab is live at a time, and only a refused token returns to Sign-in", a
   await expect(second.getByText("Still here?")).toBeVisible();
   await expect(button(ada.page, "Use here")).toBeVisible();
 
+  await second.evaluate(() => navigator.serviceWorker.ready);
   await server.shutDown();
   try {
+    await second.reload();
     await expect(second.getByRole("alert").filter({ hasText: "offline" })).toBeVisible();
     await expect(second.getByText("Still here?")).toBeVisible();
   } finally {

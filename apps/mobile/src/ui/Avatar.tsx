@@ -48,7 +48,12 @@ export function Avatar({ name, path, size = 40, round, online, icon }: AvatarPro
 function Picture({ path, small }: { path: string; small: boolean }) {
   const sized = small ? `${path}${path.includes("?") ? "&" : "?"}size=small` : path;
   return (
-    <Image source={remoteSource(useAccount(), sized)} recyclingKey={path} alt="" style={StyleSheet.absoluteFill} />
+    <Image
+      source={remoteSource(useAccount(), sized)}
+      recyclingKey={path}
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   line: { minHeight: 22, flexDirection: "row", alignItems: "center", gap: space.xs },
   title: { flexShrink: 1 },
-  time: { marginStart: "auto", paddingStart: space.xs },
+  time: { flexShrink: 0, marginStart: "auto", paddingStart: space.xs },
   preview: { flex: 1, textAlign: "left" },
 });

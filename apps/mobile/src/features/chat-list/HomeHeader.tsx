@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import Search from "lucide-react-native/icons/search";
 import SquarePen from "lucide-react-native/icons/square-pen";
+import UserRound from "lucide-react-native/icons/user-round";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAccountState } from "../../account";
@@ -13,10 +14,11 @@ export function HomeHeader({ offersNewChat }: { offersNewChat: boolean }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const focused = useIsFocused();
+  const locked = useAccountState((state) => state.attention.locked);
   const [name, avatarUrl] = useAccountState(({ me }) => [me.displayName, me.avatarUrl] as const);
   return (
     <View style={[styles.header, { paddingTop: top + space.xs }]}>
-      {focused && <StatusBar style="light" />}
+      {focused && !locked && <StatusBar style="light" />}
       <View style={styles.bar}>
         <Text role="heading" variant="title" color="onHeader" style={styles.title}>
           Chats
@@ -25,7 +27,7 @@ export function HomeHeader({ offersNewChat }: { offersNewChat: boolean }) {
           <IconButton icon={SquarePen} label="New chat" color="onHeader" onPress={() => navigate("NewChat")} />
         )}
         <Touchable aria-label="Settings" feedback="dim" onPress={() => navigate("Settings")} style={styles.me}>
-          <Avatar name={name} path={avatarUrl} size={32} round />
+          <Avatar name={name} path={avatarUrl} icon={UserRound} size={32} round />
         </Touchable>
       </View>
       <Touchable aria-label="Search" feedback="dim" onPress={() => navigate("Search")} style={styles.search}>

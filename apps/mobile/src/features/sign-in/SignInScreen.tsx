@@ -31,7 +31,7 @@ export function SignInScreen({ reason, lastServerUrl }: SignInScreenProps) {
     <Screen>
       <View style={styles.column}>
         <View style={styles.intro}>
-          <Image source={logo} alt="" style={styles.logo} />
+          <Image source={logo} accessibilityLabel="" style={styles.logo} />
           <Text role="heading" variant="display" centered>
             Secure Messenger
           </Text>

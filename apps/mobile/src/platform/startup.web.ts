@@ -1,0 +1,11 @@
+import { InteractionManager } from "react-native-web";
+import { config } from "zod";
+
+// The page's content policy forbids eval, and zod would try it as the first schema is built.
+config({ jitless: true });
+
+// Without a deadline a list draws its next rows from an idle callback, which Chromium can put off for good.
+InteractionManager.setDeadline(16);
+
+// A private window may refuse, and then needs the network to open.
+if (!__DEV__) navigator.serviceWorker?.register("/offline.js").catch(() => {});
