@@ -57,7 +57,7 @@ export async function examine(bytes: Uint8Array) {
     .removeAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const redAboveBlue = data[0] > data[2] && data[9] < data[11];
+  const redAboveBlue = data[0]! > data[2]! && data[9]! < data[11]!;
   const hasMetadata = Boolean(exif ?? xmp ?? orientation) || Buffer.from(bytes).includes(CAMERA_NAME);
   return { width, height, redAboveBlue, hasMetadata };
 }
