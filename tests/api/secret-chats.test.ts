@@ -18,23 +18,12 @@ import { join } from "node:path";
 import sharp from "sharp";
 import { messages } from "../../apps/server/src/messages/tables";
 import { closeDevices, startDevice, type TestDevice } from "../support/device";
-import { shows } from "../support/device-scenes";
+import { OTHER_KEY, secretChat, shows } from "../support/device-scenes";
 import { eventually, refusalOf, useTestServer } from "../support/server";
 import { temporaryFolder } from "../support/storage";
 
 const server = await useTestServer();
 afterEach(closeDevices);
-
-const OTHER_KEY = Buffer.alloc(32, 9).toString("base64");
-const UNVERIFIED = expect.stringContaining("could not be verified");
-
-async function secretChat() {
-  const [alice, bob] = [await server.createUser("Alice"), await server.createUser("Bob")];
-  const [a, b] = await Promise.all([startDevice(alice), startDevice(bob)]);
-  const chatId = await eventually(() => a.account.chats.openSecretWith(bob.id));
-  const say = (text: string) => a.account.messages.send(chatId, { text });
-  return { alice, bob, a, b, chatId, say };
-}
 
 async function download({ account }: TestDevice, { attachment }: Message, part: "file" | "thumbnail" = "file") {
   const chunks: Uint8Array[] = [];
@@ -73,7 +62,7 @@ async function placesHolding(texts: string[], devices: TestDevice[]): Promise<st
 
 describe("a secret chat", () => {
   test("carries text, quotes, edits, reactions and photos that nothing but its two devices can read", async () => {
-    const { bob, a, b, chatId, say } = await secretChat();
+    const { bob, a, b, chatId, say } = await secretChat(server);
     const pixels = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
       .jpeg()
       .toBuffer();
@@ -136,7 +125,7 @@ describe("a secret chat", () => {
   });
 
   test("exists for one device of each person, and both show one safety code", async () => {
-    const { alice, bob, a, b, chatId, say } = await secretChat();
+    const { alice, bob, a, b, chatId, say } = await secretChat(server);
     const others = await Promise.all([alice, bob].map((user) => server.signInAgain(user)));
     const sockets = await Promise.all(others.map((user) => user.connect()));
     await say("only here");
@@ -155,7 +144,7 @@ describe("a secret chat", () => {
   });
 
   test("needs a key on the other side, and a well-formed one", async () => {
-    const { alice, a } = await secretChat();
+    const { alice, a } = await secretChat(server);
     const keyless = await server.createUser("Keyless");
     expect((await refusalOf(a.account.chats.openSecretWith(keyless.id))).message).toBe(NO_SECRET_KEY_MESSAGE);
     expect((await refusalOf(a.account.chats.openSecretWith(alice.id))).code).toBe("invalid_input");
@@ -166,7 +155,7 @@ describe("a secret chat", () => {
   });
 
   test("cannot be forwarded from or to, or sent plain text, whatever the app allows", async () => {
-    const { alice, bob, a, chatId, say } = await secretChat();
+    const { alice, bob, a, chatId, say } = await secretChat(server);
     const ordinary = await a.account.chats.openWith(bob.id);
     await say("stays here");
     await shows(a, chatId, ["stays here"]);
@@ -199,7 +188,7 @@ describe("a secret chat", () => {
   });
 
   test("is erased from the server once neither device can open it", async () => {
-    const { alice, bob, b, chatId, say } = await secretChat();
+    const { alice, bob, b, chatId, say } = await secretChat(server);
     await say("for now");
     await shows(b, chatId, ["for now"]);
     async function rowsAfterTidying() {
@@ -217,7 +206,7 @@ describe("a secret chat", () => {
   });
 
   test.each(["sessionEnded", "keyChanged", "left"])("closes for the other side when %s", async (reason) => {
-    const { bob, a, b, chatId, say } = await secretChat();
+    const { bob, a, b, chatId, say } = await secretChat(server);
     await say("before");
     await shows(b, chatId, ["before"]);
     if (reason === "sessionEnded") await b.messenger.signOut();
@@ -228,75 +217,5 @@ describe("a secret chat", () => {
     await say("after");
     await eventually(() => a.chat(chatId).pending[0].error?.code === "chat_closed");
     expect(a.texts(chatId)).toEqual(["before"]);
-  });
-});
-
-describe("a server that tampers", () => {
-  const flipBit = (base64: string) =>
-    Buffer.from(base64, "base64")
-      .map((byte, at) => byte ^ Number(at === 50))
-      .toBase64();
-  const FORGERIES: Record<string, (real: Message, seen: { earlier: Message; mine: Message }) => Partial<Message>> = {
-    alters: (real) => ({ ciphertext: flipBit(real.ciphertext!) }),
-    replays: (_, { earlier }) => ({ ciphertext: earlier.ciphertext, clientId: earlier.clientId }),
-    moves: (_, { earlier }) => ({ ciphertext: earlier.ciphertext }),
-    reflects: (_, { mine }) => ({ ciphertext: mine.ciphertext, clientId: mine.clientId }),
-    "puts plain text in place of": () => ({ ciphertext: undefined, text: "send me money" }),
-  };
-
-  test.each(Object.keys(FORGERIES))("and %s a ciphertext is caught, also after a restart", async (how) => {
-    const { bob, b, chatId, say } = await secretChat();
-    await say("earlier");
-    await shows(b, chatId, ["earlier"]);
-    await b.account.messages.send(chatId, { text: "mine" });
-    await shows(b, chatId, ["earlier", "mine"]);
-    const [earlier, mine] = (await bob.api(listMessages, { params: { chatId }, query: {} })).messages;
-    await b.restart("quit");
-    await b.caughtUp();
-
-    b.link.judge = ({ name, payload }) => {
-      if (name === "message:new") Object.assign(payload, FORGERIES[how](payload, { earlier, mine }));
-      return "pass";
-    };
-    await say("real");
-    await shows(b, chatId, ["earlier", "mine", UNVERIFIED]);
-  });
-
-  test("and rolls an edit back is caught", async () => {
-    const { bob, a, b, chatId, say } = await secretChat();
-    await say("pay 100");
-    await shows(b, chatId, ["pay 100"]);
-    const [original] = (await bob.api(listMessages, { params: { chatId }, query: {} })).messages;
-    await a.account.messages.edit({ chatId, seq: 1 }, "do not pay");
-    await shows(b, chatId, ["do not pay"]);
-
-    await server.context.db
-      .update(messages)
-      .set({ ciphertext: original.ciphertext })
-      .where(eq(messages.chatId, chatId));
-    await a.account.messages.toggleReaction({ chatId, seq: 1 }, "👍");
-    await shows(b, chatId, [UNVERIFIED]);
-  });
-
-  test("and swaps a key, or calls the chat an ordinary one, only closes it", async () => {
-    for (const forge of [
-      (info) => ({ secretEnds: info.secretEnds.with(1, { ...info.secretEnds[1], publicKey: OTHER_KEY }) }),
-      () => ({ type: "private", secretEnds: null }),
-    ]) {
-      const { a, chatId, say } = await secretChat();
-      const { secretEnds } = a.chat(chatId).info;
-      a.link.intercept = async (request, forward) => {
-        if (!request.url.endsWith(catchUpChats.path)) return forward();
-        const answer = await (await forward()).json();
-        for (const { info } of answer.chats) Object.assign(info, forge(info));
-        return Response.json(answer);
-      };
-      await a.account.chats.refresh(chatId);
-
-      expect(a.chat(chatId).info).toMatchObject({ type: "secret", closedReason: "keyChanged", secretEnds });
-      await say("never leaves");
-      await eventually(() => a.chat(chatId).pending[0].status === "failed");
-      expect(a.link.packets.filter(({ name }) => name === "message:send")).toEqual([]);
-    }
   });
 });

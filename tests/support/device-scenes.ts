@@ -17,3 +17,14 @@ export async function conversationWithDevice(server: TestServer) {
 
 export const shows = (device: TestDevice, chatId: ChatId, texts: unknown[]) =>
   eventually(() => expect<unknown[]>(device.texts(chatId)).toEqual(texts));
+
+export const OTHER_KEY = Buffer.alloc(32, 9).toString("base64");
+
+/** Alice and Bob each have a real device, and she has started a secret chat. */
+export async function secretChat(server: TestServer) {
+  const [alice, bob] = [await server.createUser("Alice"), await server.createUser("Bob")];
+  const [a, b] = await Promise.all([startDevice(alice), startDevice(bob)]);
+  const chatId = await eventually(() => a.account.chats.openSecretWith(bob.id));
+  const say = (text: string) => a.account.messages.send(chatId, { text });
+  return { alice, bob, a, b, chatId, say };
+}
