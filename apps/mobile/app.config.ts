@@ -33,6 +33,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     googleServicesFile: hasGoogleFiles ? googleFiles.android : undefined,
     allowBackup: false,
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     adaptiveIcon: {
       foregroundImage: "./assets/icon-foreground.png",
       monochromeImage: "./assets/icon-foreground.png",

@@ -18,7 +18,8 @@ async function person(name) {
   const socket = await user.connect();
   const search = (q, after?) => user.api(searchMessages, { query: { q, after } });
   return {
-    ...user,
+    id: user.id,
+    api: user.api,
     socket,
     search,
     send: (chatId, text) => socket.request("message:send", { chatId, text, clientId: crypto.randomUUID() }),
@@ -98,6 +99,15 @@ test("only members find a channel's posts, and without their author", async () =
   await owner.api(removeMember, { params: { chatId, userId: removed.id } });
   await leaver.api(leaveChat, { params: { chatId } });
   for (const each of [removed, leaver, outsider]) expect(await each.found("quarterly")).toEqual([]);
+});
+
+test("a blocked person's group posts stay folded away", async () => {
+  const [a, b] = [await person("Ada"), await person("Ben")];
+  const { chatId } = await a.api(createGroup, { body: { type: "group", title: "Club", userIds: [b.id] } });
+  await a.send(chatId, "unwelcome remark");
+  expect(await b.found("remark")).toHaveLength(1);
+  await b.api(updateRelation, { params: { userId: a.id }, body: { isBlocked: true } });
+  expect(await b.found("remark")).toEqual([]);
 });
 
 test("pages run newest first across chats, past the recent messages, with nothing missed or repeated", async () => {

@@ -1,9 +1,7 @@
 import { updateMembership, updateSettings } from "@messenger/contract";
 import type { Locator, Page } from "@playwright/test";
 import { expect, shot, test } from "./support/fixtures";
-import { button, makeGroup, say, writeTo } from "./support/scenes";
-
-const row = (page: Page, title: string) => page.getByRole("button", { name: title });
+import { button, makeGroup, row, say, writeTo } from "./support/scenes";
 
 async function swipe(page: Page, target: Locator) {
   await target.hover();

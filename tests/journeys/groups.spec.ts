@@ -1,8 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expect, shot, signInAs, test } from "./support/fixtures";
-import { button, makeGroup } from "./support/scenes";
+import { button, makeGroup, row } from "./support/scenes";
 
-const row = (page: Page, text: string) => page.getByRole("button", { name: text });
 const inviteLink = (page: Page) => page.getByText(/\/join\//).filter({ visible: true });
 
 test("an admin creates, edits, staffs and deletes a group, and an invite survives sign-in", async ({

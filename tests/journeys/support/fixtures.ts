@@ -67,6 +67,6 @@ export const test = base.extend<Fixtures, { server: JourneyServer; serverEnv: Re
       const page = await newPage(options);
       await signInAs(page, server, user);
       await expect(page.getByRole("button", { name: "Settings" })).toBeVisible();
-      return { ...user, page, context: page.context() };
+      return Object.assign({}, user, { page, context: page.context() });
     }),
 });

@@ -25,3 +25,7 @@ export async function makeGroup(
 ) {
   return (await owner.api(createGroup, { body: { type, title, userIds: members.map(({ id }) => id) } })).chatId;
 }
+
+/** A button that holds this text, in the screen or a sheet. An alert's banner may hold the same text. */
+export const row = (page: Page, text: string) =>
+  page.locator("main, [role=dialog]").getByRole("button", { name: text });

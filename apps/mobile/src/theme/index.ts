@@ -1,3 +1,3 @@
-export type { ColorName, Colors } from "./colors";
+export type { ColorName } from "./colors";
 export * from "./metrics";
 export { themedStyles, useTheme } from "./theme";

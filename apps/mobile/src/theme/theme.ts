@@ -1,5 +1,5 @@
 import { createContext, useContext } from "react";
-import type { ImageStyle, TextStyle, ViewStyle } from "react-native";
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from "react-native";
 import { PALETTES, type Colors } from "./colors";
 
 export interface Theme {
@@ -20,7 +20,7 @@ export const useTheme = (): Theme => useContext(ThemeContext);
 export function themedStyles<const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const styles = { light: build(PALETTES.light), dark: build(PALETTES.dark) };
+  const styles = { light: StyleSheet.create(build(PALETTES.light)), dark: StyleSheet.create(build(PALETTES.dark)) };
   return function useStyles() {
     return styles[useTheme().scheme];
   };

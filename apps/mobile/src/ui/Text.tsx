@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { typography, useTheme, type ColorName } from "../theme";
 
 interface TextProps extends NativeTextProps {
@@ -8,12 +8,14 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
+const variants = StyleSheet.create(typography);
+
 export function Text({ variant = "body", color = "text", weight, centered, style, ...props }: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
       style={[
-        typography[variant],
+        variants[variant],
         { color: colors[color] },
         weight && { fontWeight: weight },
         centered && { textAlign: "center" },

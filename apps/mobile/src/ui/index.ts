@@ -17,7 +17,6 @@ export { QrCode } from "./QrCode";
 export { ChoiceRow, Row, SwitchRow } from "./Row";
 export { Screen } from "./Screen";
 export { Block, Caption, Divider, Section } from "./Section";
-export { Sheet } from "./Sheet";
 export { Spinner } from "./Spinner";
 export { EmptyState, ErrorState, Loaded, LoadingState } from "./states";
 export { Text } from "./Text";

@@ -11,14 +11,14 @@ import { chats, memberships } from "../chats/tables";
 import type { Queryable } from "../core/context";
 import { presenterFor } from "../messages/present";
 import { messages } from "../messages/tables";
-import { messageColumns, visibleToMember, type StoredMessage } from "../messages/visibility";
+import { messageColumns, notFoldedAway, visibleToMember, type StoredMessage } from "../messages/visibility";
 import { prefixQuery } from "./terms";
 
 type Search = typeof searchMessages;
 type MyChat = Awaited<ReturnType<typeof searchableChats>>[number];
 
-const RECENT_CHATS = 20;
-const RECENT_MESSAGES = 200;
+const RECENT_IN_ALL = 3000;
+const RECENT_IN_A_CHAT = 200;
 
 const NEWEST_FIRST = [desc(messages.createdAt), desc(messages.chatId), desc(messages.seq)];
 
@@ -37,15 +37,22 @@ const searchableChats = (db: Queryable, actor: Actor) =>
     .where(and(inMyChats(actor), ne(chats.type, "secret"), isNotNull(chats.lastMessageAt)))
     .orderBy(desc(chats.lastMessageAt));
 
+const inOneOf = (some: MyChat[]) => sql`${messages.chatId} = any(${sql.param(some.map(({ id }) => id))}::uuid[])`;
+
 /** The latest messages of the latest chats, as far back as they are all that I have. */
 function recentMessages(mine: MyChat[]): SQL | undefined {
-  const edges = mine.slice(0, RECENT_CHATS).map(({ id, lastSeq }) => ({ id, seq: lastSeq - RECENT_MESSAGES }));
-  const atAnEdge = or(...edges.map(({ id, seq }) => and(eq(messages.chatId, id), eq(messages.seq, seq))));
+  let budget = RECENT_IN_ALL;
+  const latest = mine.filter(({ lastSeq }) => (budget -= Math.min(lastSeq, RECENT_IN_A_CHAT)) >= 0);
+  const short = latest.filter(({ lastSeq }) => lastSeq <= RECENT_IN_A_CHAT);
+  const edges = latest
+    .map(({ id, lastSeq }) => ({ inChat: eq(messages.chatId, id), seq: lastSeq - RECENT_IN_A_CHAT }))
+    .filter(({ seq }) => seq > 0);
+  const atAnEdge = or(sql`false`, ...edges.map(({ inChat, seq }) => and(inChat, eq(messages.seq, seq))));
   const horizon = sql`greatest(
     (select max(${messages.createdAt}) from ${messages} where ${atAnEdge}),
-    ${mine[RECENT_CHATS]?.lastMessageAt ?? new Date(0)})`;
+    ${mine[latest.length]?.lastMessageAt ?? new Date(0)})`;
   return and(
-    or(...edges.map(({ id, seq }) => and(eq(messages.chatId, id), gt(messages.seq, seq)))),
+    or(inOneOf(short), ...edges.map(({ inChat, seq }) => and(inChat, gt(messages.seq, seq)))),
     gt(messages.createdAt, horizon),
   );
 }
@@ -66,7 +73,7 @@ function newestVisible(db: Queryable, actor: Actor, candidates: SQL | undefined)
     .from(messages)
     .innerJoin(memberships, visibleToMember)
     .innerJoin(chats, ofItsChat)
-    .where(inMyChats(actor))
+    .where(and(inMyChats(actor), notFoldedAway))
     .orderBy(...NEWEST_FIRST)
     .limit(SEARCH_PAGE + 1);
 }
@@ -90,8 +97,7 @@ export async function findMessages(
     and(recentMessages(mine), page, sql`ts_match_vq(${messages.search}, ${query})`),
   );
   if (rows.length <= SEARCH_PAGE) {
-    const inMine = sql`${messages.chatId} = any(${sql.param(mine.map(({ id }) => id))}::uuid[])`;
-    rows = await newestVisible(db, actor, and(inMine, page, sql`${messages.search} @@ ${query}`));
+    rows = await newestVisible(db, actor, and(inOneOf(mine), page, sql`${messages.search} @@ ${query}`));
   }
 
   const shown = rows.slice(0, SEARCH_PAGE);

@@ -15,7 +15,11 @@ export function searchChats({ chatOrder, requestOrder, chats, profiles }: Accoun
 }
 
 /** Messages that this device holds: those of secret chats, which the server cannot search, or all when offline. */
-export function searchDevice(chats: AccountState["chats"], query: string, scope: "secret" | "all"): Message[] {
+export function searchDevice(
+  { chats, relations }: Pick<AccountState, "chats" | "relations">,
+  query: string,
+  scope: "secret" | "all",
+): Message[] {
   const matches = queryMatcher(query);
   return Object.values(chats)
     .filter((chat) => scope === "all" || chat.info.type === "secret")
@@ -23,6 +27,9 @@ export function searchDevice(chats: AccountState["chats"], query: string, scope:
       Object.values({ ...chat.messages, ...(chat.lastMessage && { [chat.lastMessage.seq]: chat.lastMessage }) }),
     )
     .filter(({ kind, text }) => kind !== "system" && text !== null && matches(text))
+    .filter(
+      ({ chatId, senderId }) => !(chats[chatId]?.info.type === "group" && senderId && relations[senderId]?.isBlocked),
+    )
     .sort(newestFirst);
 }
 

@@ -6,8 +6,10 @@ import Trash from "lucide-react-native/icons/trash";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import UserX from "lucide-react-native/icons/user-x";
 import { useState } from "react";
+import { View } from "react-native";
 import { useAccount, useAccountState, useAction } from "../../account";
 import { navigate } from "../../navigation";
+import { space } from "../../theme";
 import { Button, Caption, EmptyState, List, Row, Screen, SearchField, Section, useDebounced } from "../../ui";
 import { GroupCard } from "./GroupCard";
 import { InviteSection } from "./InviteSection";
@@ -17,9 +19,9 @@ import { useMembers } from "./useMembers";
 import { withGroup } from "./withGroup";
 import { wordsFor } from "./wording";
 
-const SEARCHABLE_FROM = 20;
+const LARGE_FROM = 20;
 
-/** The members come last, because their list can be very long. */
+/** A large chat can be searched, and has Leave and Delete above its members, whose list may never end. */
 export const GroupInfoScreen = withGroup(function GroupInfo({ chat }) {
   const account = useAccount();
   const { id: chatId, type, memberCount } = chat.info;
@@ -31,6 +33,15 @@ export const GroupInfoScreen = withGroup(function GroupInfo({ chat }) {
   const { members, query } = useMembers(chat, { state: "active", q: useDebounced(cleanUsername(typed)) || undefined });
   const leave = useAction(() => leaveGroup(account, chat));
   const destroy = useAction(() => deleteForEveryone(account, chat));
+
+  const isLarge = memberCount >= LARGE_FROM;
+
+  const exits = (
+    <Section>
+      <Row icon={LogOut} label={`Leave ${words.noun}`} tone="danger" onPress={leave.mutate} />
+      {manages && <Row icon={Trash} label={`Delete ${words.noun}`} tone="danger" onPress={destroy.mutate} />}
+    </Section>
+  );
 
   const details = (
     <>
@@ -48,14 +59,9 @@ export const GroupInfoScreen = withGroup(function GroupInfo({ chat }) {
         {manages && <Row icon={UserX} label="Removed people" onPress={() => navigate("RemovedMembers", { chatId })} />}
       </Section>
       {manages && <InviteSection chatId={chatId} />}
-      <Section>
-        <Row icon={LogOut} label={`Leave ${words.noun}`} tone="danger" onPress={leave.mutate} />
-        {manages && <Row icon={Trash} label={`Delete ${words.noun}`} tone="danger" onPress={destroy.mutate} />}
-      </Section>
+      {isLarge && exits}
       {canSeeMembers(me) && <Caption>{words.heading}</Caption>}
-      {canSeeMembers(me) && memberCount >= SEARCHABLE_FROM && (
-        <SearchField label="Find by username" value={typed} onChangeText={setTyped} />
-      )}
+      {canSeeMembers(me) && isLarge && <SearchField label="Find by username" value={typed} onChangeText={setTyped} />}
     </>
   );
 
@@ -71,6 +77,7 @@ export const GroupInfoScreen = withGroup(function GroupInfo({ chat }) {
         keyExtractor={({ profile }) => profile.id}
         renderItem={({ item }) => <MemberRow chatId={chatId} me={me} member={item} />}
         ListHeaderComponent={details}
+        {...(!isLarge && { ListFooterComponent: <View style={{ paddingBottom: space.xxl }}>{exits}</View> })}
         empty={canSeeMembers(me) ? <EmptyState title="Nobody found" /> : undefined}
       />
     </Screen>

@@ -8,6 +8,7 @@ export function useMessageSearch(q: string) {
   const { api } = useAccount();
   const offline = useAccountState((state) => state.connection === "offline");
   const chats = useAccountState((state) => state.chats);
+  const relations = useAccountState((state) => state.relations);
   const query = useInfiniteQuery({
     queryKey: [...endpointKey(searchMessages), q],
     queryFn: ({ pageParam }) => api(searchMessages, { query: { q, after: pageParam } }),
@@ -21,11 +22,11 @@ export function useMessageSearch(q: string) {
 
   const hits = useMemo(() => {
     if (q === "") return [];
-    if (offline) return searchDevice(chats, q, "all");
+    if (offline) return searchDevice({ chats, relations }, q, "all");
     const isLive = ({ chatId, seq }: Message) => chats[chatId] && chats[chatId].messages[seq]?.deletedAt === undefined;
     const fromServer = data?.pages.flatMap((page) => page.messages).filter(isLive) ?? [];
-    return mergeHits(fromServer, searchDevice(chats, q, "secret"), hasNextPage);
-  }, [q, offline, chats, data, hasNextPage]);
+    return mergeHits(fromServer, searchDevice({ chats, relations }, q, "secret"), hasNextPage);
+  }, [q, offline, chats, relations, data, hasNextPage]);
 
   return { hits, offline, query: offline ? undefined : query };
 }

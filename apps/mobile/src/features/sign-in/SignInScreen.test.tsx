@@ -12,7 +12,8 @@ jest.mock("expo-linking", () => ({ createURL: () => "", getLinkingURL: () => nul
 
 const show = () => render(<SignInScreen reason={null} lastServerUrl="https://home.test" />, { wrapper: Portal.Host });
 const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
-const followLink = () => act(() => useWaitingLink.setState({ url: "securemessenger://join/abc?server=https%3A%2F%2Fother.test" }));
+const followLink = () =>
+  act(() => useWaitingLink.setState({ url: "securemessenger://join/abc?server=https%3A%2F%2Fother.test" }));
 const address = () => screen.getByLabelText("Server address", { includeHiddenElements: true }).props.value;
 
 test("an unreachable server is said so, and the typed address is kept", async () => {
@@ -22,7 +23,7 @@ test("an unreachable server is said so, and the typed address is kept", async ()
   await press("Continue with platform account");
 
   expect(await screen.findByText("Can't reach sign-in, try again")).toBeTruthy();
-  expect(messenger.checkServer).toHaveBeenCalledWith("typo.test");
+  expect(messenger.checkServer.mock.calls).toEqual([["typo.test"]]);
   expect(openSignInSheet).not.toHaveBeenCalled();
   expect(address()).toBe("typo.test");
 });
