@@ -14,7 +14,7 @@ async function keep(options) {
   const { result } = await renderHook(() => useScrollKeeper(props));
   result.current.listRef.current = list;
   const tell = (event, payload) => act(() => result.current.listProps[event](payload));
-  const settle = () => act(() => jest.runOnlyPendingTimers()).then(() => act(() => jest.runOnlyPendingTimers()));
+  const settle = () => act(() => jest.runAllTimers());
   const follows = () => result.current.listProps.maintainVisibleContentPosition.autoscrollToTopThreshold !== undefined;
   await tell("onContentSizeChange");
   return { list, onSight, tell, settle, follows };
