@@ -18,7 +18,8 @@ type Search = typeof searchMessages;
 type MyChat = Awaited<ReturnType<typeof searchableChats>>[number];
 
 const RECENT_IN_ALL = 3000;
-const RECENT_IN_A_CHAT = 200;
+/** How far back into each chat to look: first for a few busy chats, then for many. */
+const DEPTHS = [200, 30];
 
 const NEWEST_FIRST = [desc(messages.createdAt), desc(messages.chatId), desc(messages.seq)];
 
@@ -40,12 +41,12 @@ const searchableChats = (db: Queryable, actor: Actor) =>
 const inOneOf = (some: MyChat[]) => sql`${messages.chatId} = any(${sql.param(some.map(({ id }) => id))}::uuid[])`;
 
 /** The latest messages of the latest chats, as far back as they are all that I have. */
-function recentMessages(mine: MyChat[]): SQL | undefined {
+function recentMessages(mine: MyChat[], depth: number): SQL | undefined {
   let budget = RECENT_IN_ALL;
-  const latest = mine.filter(({ lastSeq }) => (budget -= Math.min(lastSeq, RECENT_IN_A_CHAT)) >= 0);
-  const short = latest.filter(({ lastSeq }) => lastSeq <= RECENT_IN_A_CHAT);
+  const latest = mine.filter(({ lastSeq }) => (budget -= Math.min(lastSeq, depth)) >= 0);
+  const short = latest.filter(({ lastSeq }) => lastSeq <= depth);
   const edges = latest
-    .map(({ id, lastSeq }) => ({ inChat: eq(messages.chatId, id), seq: lastSeq - RECENT_IN_A_CHAT }))
+    .map(({ id, lastSeq }) => ({ inChat: eq(messages.chatId, id), seq: lastSeq - depth }))
     .filter(({ seq }) => seq > 0);
   const atAnEdge = or(sql`false`, ...edges.map(({ inChat, seq }) => and(inChat, eq(messages.seq, seq))));
   const horizon = sql`greatest(
@@ -90,14 +91,15 @@ export async function findMessages(
 
   const query = sql`${prefixQuery(terms)}::tsquery`;
   const page = after === undefined ? undefined : olderThan(after);
-  // The function behind @@, which the planner does not take to the index.
-  let rows = await newestVisible(
-    db,
-    actor,
-    and(recentMessages(mine), page, sql`ts_match_vq(${messages.search}, ${query})`),
-  );
-  if (rows.length <= SEARCH_PAGE) {
-    rows = await newestVisible(db, actor, and(inOneOf(mine), page, sql`${messages.search} @@ ${query}`));
+  const attempts = [
+    // The function behind @@, which the planner does not take to the index.
+    ...DEPTHS.map((depth) => and(recentMessages(mine, depth), sql`ts_match_vq(${messages.search}, ${query})`)),
+    and(inOneOf(mine), sql`${messages.search} @@ ${query}`),
+  ];
+  let rows: StoredMessage[] = [];
+  for (const candidates of attempts) {
+    rows = await newestVisible(db, actor, and(candidates, page));
+    if (rows.length > SEARCH_PAGE) break;
   }
 
   const shown = rows.slice(0, SEARCH_PAGE);
