@@ -1,7 +1,7 @@
 import type { RefObject } from "react";
 import type { TextInputInstance, TextInputProps } from "react-native";
 
-export interface MessageFieldOptions {
+interface MessageFieldOptions {
   text: string;
   /** Enter on a real keyboard, unless Shift is down or an input method is still composing. */
   onEnter: () => void;
