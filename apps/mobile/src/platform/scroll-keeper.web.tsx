@@ -111,7 +111,12 @@ export const useScrollKeeper: UseScrollKeeper = <Item extends KeptRow>(options: 
   const listProps = useMemo(
     () => ({
       ListFooterComponent: <View ref={setFooter} />,
-      contentContainerStyle: { flexGrow: 1, justifyContent: "flex-end" } as const,
+      contentContainerStyle: {
+        flexGrow: 1,
+        justifyContent: "flex-end",
+        // Under a finger, a long press opens the row's menu and must not start a selection too.
+        userSelect: matchMedia("(pointer: coarse)").matches ? "none" : "auto",
+      } as const,
       // The browser's keyboard has no drag to dismiss it, and "interactive" would close it on every scroll.
       keyboardDismissMode: "none" as const,
       // Turns off the gesture handler around the list, which stops text selection and restyles every row on each render.

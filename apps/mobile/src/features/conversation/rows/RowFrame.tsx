@@ -1,7 +1,7 @@
 import type { UserId } from "@messenger/contract";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Megaphone from "lucide-react-native/icons/megaphone";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useWatchProfiles } from "../../../account";
 import { navigate } from "../../../navigation";
@@ -12,6 +12,7 @@ import { authorOf } from "./author";
 
 const AVATAR_SIZE = 36;
 const AVATAR_GAP = 10;
+const HELD_MS = 400;
 
 interface RowFrameProps {
   id: string;
@@ -41,6 +42,7 @@ export function RowFrame({
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
   const [focused, setFocused] = useState(false);
+  const touchedAt = useRef(0);
   const showsMenuButton = hovered || focused;
   return (
     <Touchable
@@ -52,6 +54,11 @@ export function RowFrame({
       aria-current={tinted || undefined}
       onPress={onPress}
       onMenu={onMenu}
+      // A browser follows a lifted finger with a click, which would land on the new sheet's scrim and close it.
+      onTouchStart={({ timeStamp }) => void (touchedAt.current = timeStamp)}
+      onTouchEnd={(event) =>
+        event.cancelable && event.timeStamp - touchedAt.current >= HELD_MS && event.preventDefault()
+      }
       onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === "mouse")}
       onPointerLeave={() => setHovered(false)}
       style={[styles.row, startsGroup && styles.first, showsMenuButton && styles.hovered, tinted && styles.tinted]}
@@ -138,7 +145,7 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: space.xxs,
   },
   name: { flexShrink: 1, marginTop: -space.xxs },
-  time: { lineHeight: LINE_HEIGHT, paddingTop: 1 },
+  time: { flexShrink: 0, lineHeight: LINE_HEIGHT, paddingTop: 1 },
   line: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
   content: { flex: 1 },
   menuButton: {
