@@ -6,10 +6,11 @@ import {
   type SignInProof,
   type UserId,
 } from "@messenger/contract";
-import { and, desc, eq, inArray, lt, ne, notExists, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, lt, ne, notExists, sql, type SQL } from "drizzle-orm";
 import { SignJWT } from "jose";
 import { randomBytes } from "node:crypto";
 import type { Context, Queryable, Viewer } from "../core/context";
+import { prepared } from "../db/prepared";
 import { announceRevision, raiseRevision } from "../people/revision";
 import { users } from "../people/tables";
 import { closeSecretChats } from "../secret/close";
@@ -56,13 +57,18 @@ export async function issueSession(
 }
 
 /** The most recently active first. */
-export async function listSessions(db: Queryable, viewer: Viewer): Promise<Session[]> {
-  const rows = await db
+const sessionsOfUser = prepared((db) =>
+  db
     .select()
     .from(sessions)
     .innerJoin(devices, eq(devices.id, sessions.deviceId))
-    .where(eq(devices.userId, viewer.userId))
-    .orderBy(desc(devices.lastActiveAt), desc(sessions.createdAt));
+    .where(eq(devices.userId, sql.placeholder("userId")))
+    .orderBy(desc(devices.lastActiveAt), desc(sessions.createdAt))
+    .prepare("sessions_of_user"),
+);
+
+export async function listSessions(db: Queryable, viewer: Viewer): Promise<Session[]> {
+  const rows = await sessionsOfUser(db).execute({ userId: viewer.userId });
   return rows.map(({ sessions: session, devices: device }) => ({
     id: session.id,
     deviceId: device.id,

@@ -7,8 +7,9 @@ import {
   type Standing,
   type UserId,
 } from "@messenger/contract";
-import { and, eq, sql, type Placeholder, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Queryable } from "../core/context";
+import { prepared } from "../db/prepared";
 import { chats, memberships, type ChatRow, type MembershipRow } from "./tables";
 
 /** A signed-in person, or a bot, which has no device. */
@@ -23,13 +24,19 @@ export interface Member {
   standing: Standing;
 }
 
+/** The actor of a prepared statement. */
+export const GIVEN_ACTOR = { userId: sql.placeholder("userId"), deviceId: sql.placeholder("deviceId") };
+
 export const ofItsChat = eq(chats.id, memberships.chatId);
+
+/** For a lateral join in place of `chats`. Without statistics, the planner would walk every chat to find one person's. */
+export const itsChat = (db: Queryable) => db.select().from(chats).where(ofItsChat).limit(1).as("chats");
 
 export const membershipOf = (chatId: ChatId, userId: UserId) =>
   and(eq(memberships.chatId, chatId), eq(memberships.userId, userId));
 
 /** The actor's membership rows, ended ones included, but no secret chat of another device. */
-export const ownMemberships = (actor: Actor | Record<keyof Actor, Placeholder>): SQL =>
+export const ownMemberships = (actor: Actor | typeof GIVEN_ACTOR): SQL =>
   sql`${memberships.userId} = ${actor.userId}
     and (${memberships.deviceId} is null or ${memberships.deviceId} = ${actor.deviceId ?? null})`;
 
@@ -39,20 +46,25 @@ export const chatIsVisible: SQL = sql`${memberships.state} in ('active', 'reques
 /** A condition on `memberships` joined to `chats`: the chats that the actor can see. */
 export const inMyChats = (actor: Actor): SQL => sql`${ownMemberships(actor)} and ${chatIsVisible}`;
 
-export const standingOf = (chat: ChatRow, { userId, role }: MembershipRow): Standing => ({
+const standingOf = (chat: ChatRow, { userId, role }: MembershipRow): Standing => ({
   userId,
   role,
   type: chat.type,
   closedReason: chat.closedReason,
 });
 
-/** To an outsider, a chat does not exist. */
-export async function requireMember(db: Queryable, actor: Actor, chatId: ChatId): Promise<Member> {
-  const [row] = await db
+const memberOfChat = prepared((db) =>
+  db
     .select({ chat: chats, membership: memberships })
     .from(memberships)
     .innerJoin(chats, ofItsChat)
-    .where(and(eq(memberships.chatId, chatId), inMyChats(actor)));
+    .where(and(eq(memberships.chatId, sql.placeholder("chatId")), ownMemberships(GIVEN_ACTOR), chatIsVisible))
+    .prepare("member_of_chat"),
+);
+
+/** To an outsider, a chat does not exist. */
+export async function requireMember(db: Queryable, actor: Actor, chatId: ChatId): Promise<Member> {
+  const [row] = await memberOfChat(db).execute({ chatId, userId: actor.userId, deviceId: actor.deviceId ?? null });
   if (!row) throw notFound("Chat");
   return { ...row, standing: standingOf(row.chat, row.membership) };
 }

@@ -1,7 +1,7 @@
 import { isDirect, type UserId } from "@messenger/contract";
 import { and, eq, inArray, isNull, sql } from "drizzle-orm";
 import type { Context, Room } from "../core/context";
-import { ofItsChat } from "./access";
+import { itsChat } from "./access";
 import { chats, memberships, type ChatRow } from "./tables";
 
 /** What it takes to address a chat's members. */
@@ -23,7 +23,7 @@ export function joinRoomsOnConnect({ db, hub }: Context): void {
   const groupsOf = db
     .select({ chatId: memberships.chatId })
     .from(memberships)
-    .innerJoin(chats, ofItsChat)
+    .crossJoinLateral(itsChat(db))
     .where(
       and(
         eq(memberships.userId, sql.placeholder("userId")),

@@ -1,12 +1,21 @@
 import { notFound, userAvatarUrl, type Me, type UserId } from "@messenger/contract";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Queryable } from "../core/context";
+import { prepared } from "../db/prepared";
 import { isPremium } from "../premium/entitlement";
 import { loadSettings } from "../privacy/settings";
 import { users } from "./tables";
 
+const userById = prepared((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder("userId")))
+    .prepare("user_by_id"),
+);
+
 export async function loadMe(db: Queryable, userId: UserId, now: Date): Promise<Me> {
-  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  const [user] = await userById(db).execute({ userId });
   if (!user) throw notFound("User");
   return {
     id: user.id,

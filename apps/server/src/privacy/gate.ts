@@ -2,6 +2,7 @@ import type { UserId } from "@messenger/contract";
 import { and, eq, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Queryable } from "../core/context";
+import { prepared } from "../db/prepared";
 import { relations, users } from "../people/tables";
 import { Access, type AccessFacts } from "./access";
 import { audienceExceptions, privacySettings } from "./tables";
@@ -21,7 +22,7 @@ const subjectId = sql`pair.subject_id`;
 const viewerId = sql`pair.viewer_id`;
 const viewersOwn = alias(relations, "viewers_own");
 
-const prepare = (db: Queryable) =>
+const factsOf = prepared((db) =>
   db
     .select({
       isSelf: sql<boolean>`${subjectId} = ${viewerId}`,
@@ -46,16 +47,13 @@ const prepare = (db: Queryable) =>
     .leftJoin(relations, and(eq(relations.ownerId, subjectId), eq(relations.otherId, viewerId)))
     .leftJoin(viewersOwn, and(eq(viewersOwn.ownerId, viewerId), eq(viewersOwn.otherId, subjectId)))
     .orderBy(sql`pair.position`)
-    .prepare("ask_gate");
-
-const statements = new WeakMap<Queryable, ReturnType<typeof prepare>>();
+    .prepare("ask_gate"),
+);
 
 /** The one gate. Answers each pair, in order, with one query. Nothing is cached, so a change holds at once. */
 export async function askGate(db: Queryable, pairs: Pair[]): Promise<Access[]> {
   if (pairs.length === 0) return [];
-  const statement = statements.get(db) ?? prepare(db);
-  statements.set(db, statement);
-  const rows = await statement.execute({
+  const rows = await factsOf(db).execute({
     subjectIds: pairs.map((pair) => pair.subjectId),
     viewerIds: pairs.map((pair) => pair.viewerId),
   });

@@ -8,20 +8,26 @@ import {
 } from "@messenger/contract";
 import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Queryable } from "../core/context";
+import { prepared } from "../db/prepared";
 import { audienceExceptions, privacySettings } from "./tables";
 
 type Exception = Omit<typeof audienceExceptions.$inferSelect, "ownerId">;
 
-export async function loadSettings(db: Queryable, userId: UserId): Promise<Settings> {
-  const [row] = await db
+const storedSettings = prepared((db) =>
+  db
     .select({
       stored: privacySettings,
       exceptions: sql<Exception[]>`(
         select coalesce(json_agg(json_build_object('otherId', other_id, 'topic', topic, 'list', list) order by other_id), '[]')
-        from ${audienceExceptions} where owner_id = ${userId})`,
+        from ${audienceExceptions} where owner_id = ${sql.placeholder("userId")})`,
     })
     .from(privacySettings)
-    .where(eq(privacySettings.userId, userId));
+    .where(eq(privacySettings.userId, sql.placeholder("userId")))
+    .prepare("settings_of_user"),
+);
+
+export async function loadSettings(db: Queryable, userId: UserId): Promise<Settings> {
+  const [row] = await storedSettings(db).execute({ userId });
   if (!row) return DEFAULT_SETTINGS;
 
   const { theme, appLock, crashReports, audiences, firstMessages, notifications } = row.stored;

@@ -1,17 +1,13 @@
 import type { EndpointRequest, EndpointResponse, syncAccount } from "@messenger/contract";
 import { and, eq, gt, sql, type SQL } from "drizzle-orm";
 import { listSessions } from "../accounts/sessions";
-import { chatIsVisible, ofItsChat, ownMemberships } from "../chats/access";
+import { chatIsVisible, GIVEN_ACTOR, itsChat, ownMemberships } from "../chats/access";
 import { chats, memberships } from "../chats/tables";
 import type { Context, Viewer } from "../core/context";
 import { loadMe } from "../people/me";
 import { relations, users } from "../people/tables";
 
-const given = {
-  userId: sql.placeholder("userId"),
-  deviceId: sql.placeholder("deviceId"),
-  since: sql.placeholder("since"),
-};
+const given = { ...GIVEN_ACTOR, since: sql.placeholder("since") };
 
 /** Of a chat that I am no longer in, the counters would tell how busy it still is. */
 const whileVisible = (counter: typeof chats.rev | typeof chats.infoRev) =>
@@ -38,7 +34,7 @@ export function createAccountSync(context: Context) {
         readTick: memberships.readTick,
       })
       .from(memberships)
-      .innerJoin(chats, ofItsChat)
+      .crossJoinLateral(itsChat(db))
       .where(and(ownMemberships(given), condition));
   const heads = {
     all: headsWhere(chatIsVisible).prepare("all_heads"),
