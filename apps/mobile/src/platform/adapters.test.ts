@@ -1,5 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
-import * as Linking from "expo-linking";
+import { requireNativeModule } from "expo";
 import * as SecureStore from "expo-secure-store";
 import * as WebBrowser from "expo-web-browser";
 import { AppState } from "react-native";
@@ -15,8 +15,11 @@ jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock("expo-linking", () => ({
   createURL: () => "securemessenger://",
   getLinkingURL: () => "securemessenger://join/launch",
-  addEventListener: jest.fn(),
 }));
+jest.mock("expo", () => {
+  const linking = new (require("node:events").EventEmitter)();
+  return { requireNativeModule: (name) => ({ ExpoLinking: linking })[name] };
+});
 
 test("secrets stay on this phone and are readable in the background", async () => {
   await secrets.set("session", "token");
@@ -33,7 +36,7 @@ test("the sign-in sheet returns to the app's scheme, and closing it is no error"
 });
 
 test("a link waits for the navigator, opens once, and is not replaced by the return from sign-in", () => {
-  const arrive = (url) => Linking.addEventListener.mock.calls[0][1]({ url });
+  const arrive = (url) => requireNativeModule("ExpoLinking").emit("onURLReceived", { url });
   arrive("securemessenger://signed-in?code=1");
   expect(linkSource.getInitialURL()).toBe("securemessenger://join/launch");
   expect(linkSource.getInitialURL()).toBeNull();

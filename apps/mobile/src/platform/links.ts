@@ -1,13 +1,21 @@
 import { NATIVE_REDIRECT_URI } from "@messenger/contract";
-import { addEventListener, createURL, getLinkingURL } from "expo-linking";
+import { requireNativeModule, type NativeModule } from "expo";
+import { createURL, getLinkingURL } from "expo-linking";
 import { create } from "zustand";
 
 /** The latest link that no navigator has opened yet, as when it arrives before sign-in. */
 export const useWaitingLink = create<{ url: string | null }>(() => ({ url: getLinkingURL() }));
 
-addEventListener("url", ({ url }) => {
-  if (!url.startsWith(NATIVE_REDIRECT_URI)) useWaitingLink.setState({ url });
-});
+type LinkEvents = { onURLReceived: (event: { url: string }) => void };
+
+// On Android this code outlives the app's window, and also starts without one. React Native's "url" event misses a
+// link that opens a new window. This one does not, but expo-linking offers it only as a hook.
+requireNativeModule<InstanceType<typeof NativeModule<LinkEvents>>>("ExpoLinking").addListener(
+  "onURLReceived",
+  ({ url }) => {
+    if (!url.startsWith(NATIVE_REDIRECT_URI)) useWaitingLink.setState({ url });
+  },
+);
 
 export function forgetLink(): void {
   useWaitingLink.setState({ url: null });

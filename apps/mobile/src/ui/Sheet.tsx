@@ -1,7 +1,8 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space, themedStyles } from "../theme";
 import { Layer } from "./Layer";
@@ -29,34 +30,38 @@ function Handle() {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   return (
     <Layer label={title ?? "Actions"} onClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <Scrim onPress={onClose} />
-        <View style={styles.column}>
-          <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose
-            enableContentPanningGesture={false}
-            maxDynamicContentSize={height - insets.top - size.target}
-            animationConfigs={SLIDE}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + space.md }}>
-              {title ? (
-                <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.title}>
-                  {title}
-                </Text>
-              ) : null}
-              {children}
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </View>
+        {/* The library makes room for the keyboard only for its own text field. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+          <View style={[styles.column, { marginTop: insets.top + size.target }]}>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose
+              enableContentPanningGesture={false}
+              animationConfigs={SLIDE}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ paddingBottom: insets.bottom + space.md }}
+              >
+                {title ? (
+                  <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.title}>
+                    {title}
+                  </Text>
+                ) : null}
+                {children}
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Layer>
   );
@@ -64,6 +69,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
+  aboveKeyboard: { flex: 1, pointerEvents: "box-none" },
   column: { flex: 1, width: "100%", maxWidth: size.column, alignSelf: "center", pointerEvents: "box-none" },
   background: { borderTopStartRadius: radius.sheet, borderTopEndRadius: radius.sheet, backgroundColor: colors.page },
   handle: {

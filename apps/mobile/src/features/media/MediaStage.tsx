@@ -12,6 +12,9 @@ import { TransferBar } from "./TransferBar";
 import { useMediaSource } from "./useMediaSource";
 import { stopVoicePlayback } from "./useVoicePlayback";
 
+/** Android's full-screen player is a window of its own, outside both the app lock and a secret chat's capture guard. */
+const FULL_SCREEN = { enable: false };
+
 function Video({ source, onFail }: { source: RemoteSource; onFail: () => void }) {
   const styles = useStyles();
   const player = useVideoPlayer(source);
@@ -22,7 +25,16 @@ function Video({ source, onFail }: { source: RemoteSource; onFail: () => void })
     stopVoicePlayback();
     player.play();
   }, [player]);
-  return <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.video} />;
+  return (
+    <VideoView
+      player={player}
+      nativeControls
+      fullscreenOptions={FULL_SCREEN}
+      playsInline
+      contentFit="contain"
+      style={styles.video}
+    />
+  );
 }
 
 /** A photo or a video, as large as the screen allows. */

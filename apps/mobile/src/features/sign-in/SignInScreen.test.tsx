@@ -8,7 +8,11 @@ import { SignInScreen } from "./SignInScreen";
 
 jest.mock("../../account/messenger", () => ({ messenger: { prepareSignIn: jest.fn(), checkServer: jest.fn() } }));
 jest.mock("../../platform/sign-in-sheet");
-jest.mock("expo-linking", () => ({ createURL: () => "", getLinkingURL: () => null, addEventListener() {} }));
+jest.mock("../../platform/links", () => ({
+  useWaitingLink: require("zustand").create(() => ({ url: null })),
+  installedAppLink: () => null,
+  forgetLink: () => require("../../platform/links").useWaitingLink.setState({ url: null }),
+}));
 
 const show = () => render(<SignInScreen reason={null} lastServerUrl="https://home.test" />, { wrapper: Portal.Host });
 const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
