@@ -15,7 +15,7 @@ require("./background");
 const store = createStore(() => ({ chats: {} }));
 const clock = {
   after(delayMs, task) {
-    const timer = setTimeout(task, delayMs);
+    const timer = setTimeout(() => task(), delayMs);
     return () => clearTimeout(timer);
   },
 };
