@@ -31,7 +31,8 @@ export class FaultyLink {
   private readonly sockets = new Set<ServerWebSocket<Tunnel>>();
   private readonly proxy;
 
-  constructor(private readonly serverUrl: string) {
+  /** `serverUrl` may be changed, as a load balancer would. */
+  constructor(public serverUrl: string) {
     this.proxy = Bun.serve<Tunnel>({
       hostname: "127.0.0.1",
       port: 0,

@@ -1,0 +1,129 @@
+import { removeMember } from "@messenger/contract";
+import { expect, test } from "bun:test";
+import { eventually } from "../support/eventually";
+import { Crowd, pendingOn, SETTLE_MS } from "./support/crowd";
+import { startPostgres } from "./support/postgres";
+import { Relay } from "./support/relay";
+import { dice, limitTime, ROUNDS } from "./support/run";
+import { ServerProcess } from "./support/server-process";
+
+limitTime();
+
+async function setUp() {
+  const resources = new AsyncDisposableStack();
+  const postgres = resources.use(await startPostgres());
+  const relay = resources.use(await Relay.to(postgres.port));
+  const server = resources.use(await ServerProcess.launch({ DATABASE_URL: relay.route(postgres.url) }));
+  const crowd = resources.use(await Crowd.gather(server.url));
+  return { resources, postgres, relay, server, crowd };
+}
+
+test("senders wait while PostgreSQL shuts down, crashes or has a full disk", async () => {
+  const { resources, postgres, server, crowd } = await setUp();
+  await using _ = resources;
+  const { below } = dice("postgres");
+  const outages = [
+    [() => postgres.halt("shutdown"), () => postgres.resume()],
+    [() => postgres.halt("crash"), () => postgres.resume()],
+    [
+      () =>
+        postgres.query(`
+          CREATE FUNCTION full_disk() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RAISE disk_full; END $$;
+          CREATE TRIGGER full_disk AFTER INSERT ON messages FOR EACH ROW EXECUTE FUNCTION full_disk()`),
+      () => postgres.query("DROP FUNCTION full_disk CASCADE"),
+    ],
+  ];
+  crowd.startTalking();
+
+  for (let round = 0; round < ROUNDS; round++) {
+    for (const [begin, end] of outages) {
+      await crowd.progress();
+      await Bun.sleep(below(200));
+      await begin();
+      await crowd.backedUp();
+      expect(crowd.devices.flatMap(pendingOn).filter(({ status }) => status === "failed")).toEqual([]);
+      await end();
+    }
+  }
+
+  await crowd.expectNothingLost();
+  expect(server.errors).toEqual([]);
+});
+
+test("a message and a removal that were committed without the server hearing so still take effect", async () => {
+  const { resources, postgres, relay, server, crowd } = await setUp();
+  await using _ = resources;
+  const [alice, , , dmitri] = crowd.members;
+  const committed = (query: string) => eventually(async () => (await postgres.query(query)).length > 0);
+
+  relay.stallAfter = (request) => request.includes("unanswered");
+  await crowd.say(alice, crowd.groupId, "unanswered");
+  await committed("SELECT 1 FROM messages WHERE text = 'unanswered'");
+  relay.sever();
+  await crowd.expectNothingLost();
+
+  const { groupId: chatId } = crowd;
+  relay.stallAfter = (request) => request.includes("commit\0");
+  const removal = alice.user.api(removeMember, { params: { chatId, userId: dmitri.user.id } }).catch((error) => error);
+  await committed(`SELECT 1 FROM memberships WHERE user_id = '${dmitri.user.id}' AND state = 'removed'`);
+  relay.sever();
+  expect((await removal).code).toBe("unavailable");
+  await eventually(() => !dmitri.device.chat(chatId), SETTLE_MS);
+  await crowd.say(alice, chatId, "behind his back");
+  await crowd.expectNothingLost();
+  expect(JSON.stringify(dmitri.device.link.packets)).not.toContain("behind his back");
+  expect(server.errors).toEqual([]);
+});
+
+test("while the database hangs, a flood of sends is turned away and memory stays bounded", async () => {
+  const { resources, relay, server, crowd } = await setUp();
+  await using _ = resources;
+  const [{ user }] = crowd.members;
+  const chatId = crypto.randomUUID();
+  const { socket } = await user.connect();
+  const text = "x".repeat(4096);
+  const refusals = new Set<string>();
+  let answered = 0;
+  crowd.startTalking();
+  await crowd.progress();
+
+  const before = server.residentMegabytes;
+  relay.stall();
+  // 200 MB in all, with no more than 2,000 sends unanswered at a time.
+  for (let sent = 1; sent <= 50_000; sent++) {
+    socket.emit("message:send", { chatId, text, clientId: `flood-${sent}` }, ({ error }) => {
+      answered++;
+      refusals.add(error.code);
+    });
+    if (sent % 500 === 0) await eventually(() => sent - answered < 1500);
+  }
+  const growth = server.residentMegabytes - before;
+  console.log(`The server grew by ${growth.toFixed(0)} MB`);
+  expect(growth).toBeLessThan(120);
+  expect([...refusals]).toEqual(["unavailable"]);
+  socket.close();
+  relay.resume();
+
+  await crowd.expectNothingLost();
+  expect(server.errors).toEqual([]);
+});
+
+test("SIGTERM answers the send that is in flight before the server exits", async () => {
+  const { resources, postgres, relay, server, crowd } = await setUp();
+  await using _ = resources;
+  const [alice, bruno] = crowd.members;
+
+  relay.stallAfter = (request) => request.includes("in flight");
+  await crowd.say(alice, crowd.groupId, "in flight");
+  await eventually(async () => (await postgres.query("SELECT 1 FROM messages WHERE text = 'in flight'")).length > 0);
+  const exit = server.kill("SIGTERM");
+  await eventually(async () => (await fetch(`${server.url}/openapi.json`)).status === 503);
+  relay.resume();
+
+  expect(await exit).toBe(0);
+  await eventually(() => pendingOn(alice.device).length === 0);
+  await eventually(() => bruno.device.texts(crowd.groupId).includes("in flight"));
+  await server.start();
+  await crowd.expectNothingLost();
+  expect(server.errors).toEqual([]);
+});
