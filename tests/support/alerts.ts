@@ -12,7 +12,7 @@ import { eventually } from "./eventually";
 import type { TestUser } from "./user";
 
 /** A phone's notification tray and icon badge. They outlast the app. */
-export class SystemTray implements PushGateway {
+class SystemTray implements PushGateway {
   readonly alerts = new Map<string, Alert>();
   /** Everything ever handed over, in order. */
   readonly posts: (Alert & { manner: string })[] = [];

@@ -7,7 +7,7 @@ import { nameText, storableString, usernameSchema } from "./text";
 
 export const BOT_LIMITS = { perOwner: 20, commands: 100 } as const;
 
-export const botCommandSchema = z.object({
+const botCommandSchema = z.object({
   command: z
     .string()
     .overwrite((typed) => typed.trim().replace(/^\//, "").toLowerCase())
@@ -28,7 +28,7 @@ export const webhookUrlSchema = storableString()
   .regex(/^https?:\/\/\S+$/i, "Enter a full address, such as https://example.com/hook");
 
 /** A bot as its owner sees it. */
-export const botSchema = z.object({
+const botSchema = z.object({
   id: userIdSchema,
   username: z.string(),
   displayName: z.string(),

@@ -3,16 +3,16 @@ import { doneSchema, endpoint } from "./endpoint";
 import { chatIdSchema, counterSchema, deviceIdSchema, instantSchema, userIdSchema } from "./ids";
 import { chatAlertsSchema } from "./notifications";
 
-export const chatTypeSchema = z.enum(["private", "secret", "group", "channel", "bot"]);
+const chatTypeSchema = z.enum(["private", "secret", "group", "channel", "bot"]);
 export type ChatType = z.infer<typeof chatTypeSchema>;
 
 export const roleSchema = z.enum(["owner", "admin", "member", "subscriber"]);
 export type Role = z.infer<typeof roleSchema>;
 
-export const secretEndSchema = z.object({ userId: userIdSchema, deviceId: deviceIdSchema, publicKey: z.string() });
+const secretEndSchema = z.object({ userId: userIdSchema, deviceId: deviceIdSchema, publicKey: z.string() });
 export type SecretEnd = z.infer<typeof secretEndSchema>;
 
-export const closedReasonSchema = z.enum(["noAdmin", "left", "keyChanged", "sessionEnded"]);
+const closedReasonSchema = z.enum(["noAdmin", "left", "keyChanged", "sessionEnded"]);
 export type ClosedReason = z.infer<typeof closedReasonSchema>;
 
 /** What every member sees alike. The higher `infoRev` wins. */

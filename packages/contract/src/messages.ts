@@ -30,7 +30,7 @@ export const attachmentSchema = z.object({
 export type Attachment = z.infer<typeof attachmentSchema>;
 
 /** What a system message records. Its sender is who did it. */
-export const noteSchema = z.discriminatedUnion("type", [
+const noteSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal(["created", "joined", "left", "pictureChanged"]) }),
   z.object({ type: z.literal(["added", "removed"]), userIds: z.array(userIdSchema) }),
   z.object({ type: z.literal("renamed"), title: z.string() }),
@@ -120,7 +120,7 @@ export const reactSchema = messageRefSchema.extend({
   ciphertext: z.base64().min(1).max(2000).optional(),
 });
 
-export const messagePageSchema = z.object({
+const messagePageSchema = z.object({
   /** The chat's revision when the page was read. */
   rev: counterSchema,
   /** Oldest first: all that the viewer may see from `fromSeq` to `toSeq`. `fromSeq` is 1 at the start of history. */

@@ -2,10 +2,10 @@ import { z } from "zod";
 import { instantSchema } from "./ids";
 import { nameText } from "./text";
 
-export const alertLevelSchema = z.enum(["all", "mentions", "muted"]);
+const alertLevelSchema = z.enum(["all", "mentions", "muted"]);
 export type AlertLevel = z.infer<typeof alertLevelSchema>;
 
-export const previewSchema = z.enum(["nameAndText", "name", "none"]);
+const previewSchema = z.enum(["nameAndText", "name", "none"]);
 export type Preview = z.infer<typeof previewSchema>;
 
 /** One chat's departures from the account's settings. Null follows the account. */

@@ -48,7 +48,7 @@ export const relationSchema = z.object({ userId: userIdSchema, isContact: z.bool
 export type Relation = z.infer<typeof relationSchema>;
 
 export const displayNameSchema = nameText(LIMITS.displayNameLength);
-export const bioSchema = paragraphText(LIMITS.bioLength);
+const bioSchema = paragraphText(LIMITS.bioLength);
 export const profileChangeSchema = z
   .strictObject({ displayName: displayNameSchema, username: usernameSchema, bio: bioSchema })
   .partial();
@@ -108,16 +108,7 @@ export const updateRelation = endpoint({
   response: relationSchema,
 });
 
-export const gateRuleSchema = z.enum([
-  "self",
-  "blocked",
-  "never",
-  "always",
-  "everyone",
-  "contact",
-  "notContact",
-  "nobody",
-]);
+const gateRuleSchema = z.enum(["self", "blocked", "never", "always", "everyone", "contact", "notContact", "nobody"]);
 export type GateRule = z.infer<typeof gateRuleSchema>;
 
 export const viewAs = endpoint({

@@ -8,7 +8,7 @@ import { messageSchema } from "./messages";
 import { meSchema, relationSchema } from "./people";
 
 /** Every counter of a chat. A device that is behind on any of them catches the chat up. */
-export const chatHeadSchema = z.object({
+const chatHeadSchema = z.object({
   chatId: chatIdSchema,
   rev: counterSchema,
   infoRev: counterSchema,
@@ -42,7 +42,7 @@ export const syncAccount = endpoint({
 });
 
 /** One chat as this viewer has it, read in one snapshot. */
-export const chatCatchUpSchema = z.object({
+const chatCatchUpSchema = z.object({
   info: chatInfoSchema,
   membership: membershipSchema,
   rev: counterSchema,
