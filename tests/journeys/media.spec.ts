@@ -4,13 +4,12 @@ import { listMessages, openChat } from "@messenger/contract";
 import type { Locator, Page } from "@playwright/test";
 import { examine, phonePhoto, pixelBomb } from "../support/pictures";
 import { expect, type Person, shot, test } from "./support/fixtures";
-
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+import { button, row } from "./support/scenes";
 
 async function chatBetween(one: Person, other: Person) {
   const { chatId } = await one.api(openChat, { body: { userId: other.id } });
   await (await one.connect()).request("message:send", { chatId, clientId: "hello", text: "Hello" });
-  for (const { page } of [one, other]) await page.getByRole("button", { name: /Hello/ }).click();
+  for (const { page } of [one, other]) await row(page, "Hello").click();
   const sent = async () => (await other.api(listMessages, { params: { chatId }, query: {} })).messages.slice(1);
   return { sent };
 }

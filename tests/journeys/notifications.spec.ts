@@ -69,13 +69,16 @@ test("a notification follows its messages, the title counts, and a click opens t
   const group = await ann.api(createGroup, { body: { type: "group", title: "Family", userIds: [bob.id] } });
   await say(group.chatId, "Dinner is at seven, don't be late");
   await expect(page.getByRole("status", { name: "New notification" })).toContainText("Ann: Dinner is at seven");
-  await shot(page, "alert-banner");
   await page
     .getByRole("status", { name: "New notification" })
     .getByRole("button", { name: /Family/ })
     .click();
   await expect(page).toHaveURL(new RegExp(group.chatId));
   expect(await tray.texts()).toEqual([]);
+
+  await say(chatId, "Can you bring bread?");
+  await expect(page.getByRole("status", { name: "New notification" })).toContainText("Can you bring bread?");
+  await shot(page, "alert-banner");
   socket.close();
 });
 

@@ -33,7 +33,8 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* Without weight, so that a component can style its own focus. */
+      :where(:focus-visible) {
         outline: 2px solid light-dark(#1264a3, #5fb0ee);
         outline-offset: -2px;
       }

@@ -1,4 +1,11 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { useRef, type RefObject } from "react";
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { haptic } from "../platform/haptics";
 import { themedStyles } from "../theme";
 
@@ -13,11 +20,18 @@ interface TouchableProps extends Omit<PressableProps, "style"> {
 const LONG_PRESS_MS = 400;
 const MENU_ACTIONS = [{ name: "longpress", label: "More actions" }];
 
-const menuProps = (onMenu: () => void) => ({
+const menuProps = (onMenu: () => void, touchedAt: RefObject<number>) => ({
   delayLongPress: LONG_PRESS_MS,
   onLongPress() {
     haptic();
     onMenu();
+  },
+  onTouchStart({ timeStamp }: GestureResponderEvent) {
+    touchedAt.current = timeStamp;
+  },
+  // A browser follows a lifted finger with a click, which would land on the new sheet and close it or choose from it.
+  onTouchEnd(event: GestureResponderEvent) {
+    if (event.cancelable && event.timeStamp - touchedAt.current >= LONG_PRESS_MS) event.preventDefault();
   },
   onContextMenu(event: { preventDefault(): void }) {
     event.preventDefault();
@@ -30,11 +44,12 @@ const menuProps = (onMenu: () => void) => ({
 /** A button, unless given another role, that shows when it is pressed. */
 export function Touchable({ style, feedback = "tint", onMenu, ...props }: TouchableProps) {
   const styles = useStyles();
+  const touchedAt = useRef(0);
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles[feedback], props.disabled && styles.dim]}
-      {...(onMenu && menuProps(onMenu))}
+      {...(onMenu && menuProps(onMenu, touchedAt))}
       {...props}
     />
   );

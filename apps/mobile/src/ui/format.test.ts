@@ -14,6 +14,7 @@ test("days are calendar days, not spans of 24 hours", () => {
 test.each([
   ["ada king lovelace", "AK"],
   ["  (Ben)  ", "B"],
+  ["Ben (work)", "B"],
   ["👩‍👩‍👧 Family", "👩‍👩‍👧F"],
   ["北京", "北"],
   ["", ""],

@@ -12,20 +12,22 @@ export function CommandMenu({ chatId }: { chatId: ChatId }) {
   const type = useAccountState((state) => state.chats[chatId]?.info.type);
   // Asked again on coming back to the chat, as after adding a bot to it.
   const enabled = useIsFocused() && (type === "bot" || type === "group");
-  const { data = [], refetch } = useApiQuery(listChatCommands, { params: { chatId } }, { enabled });
+  const { data = [], isLoading, refetch } = useApiQuery(listChatCommands, { params: { chatId } }, { enabled });
   if (type !== "bot" && data.length === 0) return null;
 
   // In a group, a command names its bot so that no other answers it.
-  const commands =
+  const offered = (known: typeof data) =>
     type === "group"
-      ? data.map(({ command, botUsername, description }) => ({ command: `${command}@${botUsername}`, description }))
-      : [...(data.some(({ command }) => command === START.command) ? [] : [START]), ...data];
+      ? known.map(({ command, botUsername, description }) => ({ command: `${command}@${botUsername}`, description }))
+      : [...(known.some(({ command }) => command === START.command) ? [] : [START]), ...known];
 
-  function open() {
-    void refetch();
+  async function open() {
+    const refreshed = refetch({ cancelRefetch: false });
+    // An open menu does not change, so one opened before the first answer would stay incomplete.
+    const known = isLoading ? ((await refreshed).data ?? []) : data;
     showMenu({
       title: "Commands",
-      items: commands.map(({ command, description }) => ({
+      items: offered(known).map(({ command, description }) => ({
         label: `/${command}`,
         description,
         onPress: () => messages.send(chatId, { text: `/${command}` }),
@@ -33,5 +35,5 @@ export function CommandMenu({ chatId }: { chatId: ChatId }) {
     });
   }
 
-  return <IconButton icon={SquareSlash} label="Commands" color="muted" onPress={open} />;
+  return <IconButton icon={SquareSlash} label="Commands" color="muted" onPress={() => void open()} />;
 }

@@ -1,7 +1,7 @@
 import type { UserId } from "@messenger/contract";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Megaphone from "lucide-react-native/icons/megaphone";
-import { useRef, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useWatchProfiles } from "../../../account";
 import { navigate } from "../../../navigation";
@@ -12,7 +12,6 @@ import { authorOf } from "./author";
 
 const AVATAR_SIZE = 36;
 const AVATAR_GAP = 10;
-const HELD_MS = 400;
 
 interface RowFrameProps {
   id: string;
@@ -42,7 +41,6 @@ export function RowFrame({
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
   const [focused, setFocused] = useState(false);
-  const touchedAt = useRef(0);
   const showsMenuButton = hovered || focused;
   return (
     <Touchable
@@ -54,11 +52,6 @@ export function RowFrame({
       aria-current={tinted || undefined}
       onPress={onPress}
       onMenu={onMenu}
-      // A browser follows a lifted finger with a click, which would land on the new sheet's scrim and close it.
-      onTouchStart={({ timeStamp }) => void (touchedAt.current = timeStamp)}
-      onTouchEnd={(event) =>
-        event.cancelable && event.timeStamp - touchedAt.current >= HELD_MS && event.preventDefault()
-      }
       onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === "mouse")}
       onPointerLeave={() => setHovered(false)}
       style={[styles.row, startsGroup && styles.first, showsMenuButton && styles.hovered, tinted && styles.tinted]}
