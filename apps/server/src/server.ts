@@ -88,7 +88,7 @@ export async function startServer(config: Config, surroundings?: Surroundings): 
   const { db, http, log, pool } = context;
 
   if (config.metrics) resources.use(serveMetrics(config.metrics, context, hub));
-  resources.use(watchConnections(hub, authenticator, cluster, log));
+  resources.use(watchConnections(hub, authenticator, cluster, context));
   http.app.get("/health", async (c) => {
     await db.execute(sql`SELECT 1`);
     return c.json({ status: "ok" });

@@ -1,20 +1,22 @@
-import type { Logger } from "pino";
 import type { Cluster } from "./cluster";
-import type { Authenticator } from "./context";
+import type { Authenticator, Context } from "./context";
+import { isOutage } from "./failures";
 import type { SocketHub } from "./hub";
 
 const SESSION_CHECK_MS = 30 * 60_000;
 const BATCH_SIZE = 500;
+const PROBE_MS = 500;
 
 /**
  * Checks open connections against the database: now and then, which keeps a connected device's session from going idle,
- * and in full whenever an eviction, a join, a leave or a broadcast from another server may have been lost.
+ * and in full whenever an eviction, a join, a leave or a broadcast may have been lost:
+ * with another server, or with a database connection that broke after its commit and before its answer.
  */
 export function watchConnections(
   hub: SocketHub,
   authenticator: Authenticator,
   cluster: Cluster | undefined,
-  log: Logger,
+  { pool, broker, log }: Context,
 ): Disposable {
   async function check(afterLoss: boolean): Promise<void> {
     const connections = hub.connections();
@@ -37,14 +39,33 @@ export function watchConnections(
   // One outage is reported once by each peer. Reports that arrive during a check share the next one.
   let running = Promise.resolve();
   let queued = false;
-  cluster?.onPossibleLoss(() => {
+  function checkSoon(): void {
     if (queued) return;
     queued = true;
     running = running.then(() => {
       queued = false;
       return check(true);
     });
+  }
+  cluster?.onPossibleLoss(checkSoon);
+
+  const doubts = broker.channel<null>("unanswered-commits");
+  doubts.subscribe(checkSoon);
+  let probe: Timer | undefined;
+  function checkOnceDatabaseAnswers(): void {
+    if (probe || pool.ending) return;
+    probe = setTimeout(async () => {
+      const isBack = await pool.query("SELECT 1").then(Boolean, () => false);
+      probe = undefined;
+      if (isBack) doubts.publish(null);
+      else checkOnceDatabaseAnswers();
+    }, PROBE_MS).unref();
+  }
+  const watched = new WeakSet<object>();
+  pool.on("acquire", (client) => {
+    if (!watched.has(client)) watched.add(client.on("error", checkOnceDatabaseAnswers));
   });
+  pool.on("release", (error) => isOutage(error) && checkOnceDatabaseAnswers());
 
   const timer = setInterval(() => void check(false), SESSION_CHECK_MS);
   return { [Symbol.dispose]: () => clearInterval(timer) };

@@ -15,14 +15,18 @@ export function errorCode(error: unknown): string | undefined {
 // Network and disk failures; then SQLSTATE classes for connections, rollbacks, resources, shutdown and I/O;
 // then a database that is read-only or closed to connections.
 const OUTAGE_CODE =
-  /^(E(CONN\w+|PIPE|TIMEDOUT|\w+UNREACH|NOTFOUND|AI_AGAIN|NOSPC|DQUOT)|(08|40|53|57|58)\w{3}|25006|55000)$/;
+  /^(E(CONN\w+|PIPE|TIMEDOUT|\w+UNREACH|NOTFOUND|AI_AGAIN|NOSPC|DQUOT|FBIG|IO|ROFS)|(08|40|53|57|58)\w{3}|25006|55000)$/;
 // The driver gives these no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Client (has encountered|was closed)|Cannot use a pool|connect ENOENT)/;
 
+/** The database has given up and will restart, whatever the code says. */
+export const isPanic = (error: unknown) => error instanceof Error && "severity" in error && error.severity === "PANIC";
+
 /** Whether trying again later may succeed. */
 export function isOutage(error: unknown): boolean {
   const cause = rootCause(error);
+  if (isPanic(cause)) return true;
   return OUTAGE_CODE.test(errorCode(cause) ?? "") || (cause instanceof Error && OUTAGE_MESSAGE.test(cause.message));
 }
 

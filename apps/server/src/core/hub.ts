@@ -21,6 +21,8 @@ import { InFlight } from "./in-flight";
 import type { RateTier } from "./rate-tiers";
 
 const HANDSHAKE_TIMEOUT_MS = 20_000;
+/** Bounds what one connection can pile up while the database hangs. */
+const MAX_UNANSWERED = 1024;
 
 interface Handler {
   schema: z.ZodType;
@@ -50,6 +52,7 @@ export class SocketHub implements Hub {
   /** Kept for as long as a handshake can take, since one may have checked its session just before it ended. */
   private readonly justEvicted = new Set<DeviceId>();
   private readonly inFlight = new InFlight();
+  private readonly unanswered = new WeakMap<SocketConnection, number>();
 
   constructor(private readonly deps: Dependencies) {
     const { engine, broker, cluster } = deps;
@@ -176,8 +179,9 @@ export class SocketHub implements Hub {
   private async answer(connection: SocketConnection, name: string, args: unknown[]): Promise<void> {
     let answer: Answer<unknown>;
     this.inFlight.begin();
+    const waiting = this.countUnanswered(connection, 1);
     try {
-      if (this.inFlight.draining) throw unavailable();
+      if (this.inFlight.draining || waiting > MAX_UNANSWERED) throw unavailable();
       const handler = this.handlers.get(name);
       if (!handler) throw new Refusal("invalid_input", "There is no such event.");
       handler.count++;
@@ -189,7 +193,14 @@ export class SocketHub implements Hub {
       answer = { ok: false, error: toRefusal(error, this.deps.log).toJSON() };
     }
     connection.reply(name, args, answer);
+    this.countUnanswered(connection, -1);
     this.inFlight.end();
+  }
+
+  private countUnanswered(connection: SocketConnection, change: number): number {
+    const count = (this.unanswered.get(connection) ?? 0) + change;
+    this.unanswered.set(connection, count);
+    return count;
   }
 
   /** The profile may have been set up since the connection opened. */

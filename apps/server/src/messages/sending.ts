@@ -105,13 +105,19 @@ export function createSending(context: Context, receipts: Receipts, onBotUpdates
 
   /** Each target gets a separate copy, and together they count once against the rate limit. */
   async function forward(author: Actor, { source, targets }: RequestPayload<"message:forward">) {
-    const original = limits.charge("message", author.userId).then(() => forwardedContent(db, author, source));
+    const charge = limits.charge("message", author.userId);
+    const original = charge.then(() => forwardedContent(db, author, source));
+    let repeats = 0;
     const answers = targets.map(async (target): Promise<Answer<Message>> => {
       try {
         const data = await inTurn(author, target, () =>
           original
             .then((content) => deliver(author, { ...newDraft(author, target), ...content }))
-            .catch((error: unknown) => answerRepeat(author, target, error)),
+            .catch(async (error: unknown) => {
+              const stored = await answerRepeat(author, target, error);
+              repeats++;
+              return stored;
+            }),
         );
         return { ok: true, data };
       } catch (error) {
@@ -121,7 +127,13 @@ export function createSending(context: Context, receipts: Receipts, onBotUpdates
     });
     // Each target handles a refusal of the source for itself, perhaps only once its turn comes.
     original.catch(() => {});
-    return Promise.all(answers);
+    const results = await Promise.all(answers);
+    const wasCharged = await charge.then(
+      () => true,
+      () => false,
+    );
+    if (wasCharged && repeats === targets.length) await limits.refund("message", author.userId);
+    return results;
   }
 
   return { send, forward };

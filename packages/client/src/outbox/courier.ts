@@ -192,11 +192,13 @@ export class Courier {
     if (entry.operation.type !== "read") this.refusals.notify(refusal);
   }
 
-  /** A chat that I am no longer in has nowhere to show what waited for it. */
+  /** A chat that I am no longer in has nowhere to show what waited for it, so the refusal hands back what I typed. */
   private abandon(chatId: ChatId): void {
     const entries = this.deps.outbox.of(chatId);
     for (const entry of entries) this.deps.outbox.discard(entry);
     if (!entries.some(isPost)) return;
-    this.refusals.notify(new Refusal("not_found", "A message was not sent, because you are no longer in its chat."));
+    const typed = entries.filter(isSend).flatMap(({ operation }) => (operation.text ? [`“${operation.text}”`] : []));
+    const reason = "A message was not sent, because you are no longer in its chat.";
+    this.refusals.notify(new Refusal("not_found", [reason, ...typed].join("\n")));
   }
 }
