@@ -40,7 +40,10 @@ test("one of two servers is killed, and Redis restarts", async () => {
 
     await doomed.start();
     moveTo(doomed);
-    for (const { link } of crowd.devices) (link.cut(), link.restore());
+    for (const { link } of crowd.devices) {
+      link.cut();
+      link.restore();
+    }
     crowd.startTalking();
     await crowd.progress();
     await redis.service.kill();

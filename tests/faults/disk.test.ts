@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import { postFile } from "../support/attachments";
-import { eventually, refusalOf } from "../support/eventually";
+import { refusalOf } from "../support/eventually";
 import { Crowd, pendingOn } from "./support/crowd";
 import { dice, limitTime, ROUNDS } from "./support/run";
 import { ServerProcess } from "./support/server-process";

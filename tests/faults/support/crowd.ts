@@ -115,7 +115,7 @@ const afterPause = (error: unknown) => Bun.sleep(250).then(() => Promise.reject(
 
 export const pendingOn = (device: TestDevice) => Object.values(device.state.chats).flatMap(({ pending }) => pending);
 
-export const acknowledgedTo = ({ link }: TestDevice): Message[] =>
+const acknowledgedTo = ({ link }: TestDevice): Message[] =>
   link.packets.flatMap(({ kind, name, payload }) =>
     kind === "ack" && name === "message:send" && payload.ok ? [payload.data] : [],
   );

@@ -85,7 +85,9 @@ export function serveSessions(context: Context): void {
   http.serve(listSessionsEndpoint, "read", ({ viewer }) => listSessions(db, viewer));
 
   http.serve(endSession, "write", async ({ viewer, params }) => {
-    if ((await endSessions(context, viewer.userId, { only: params.id })) === 0) throw notFound("Session");
+    // Asked first, because ending even no session raises the account's revision.
+    if (!(await listSessions(db, viewer)).some(({ id }) => id === params.id)) throw notFound("Session");
+    await endSessions(context, viewer.userId, { only: params.id });
     return DONE;
   });
 

@@ -28,7 +28,9 @@ export async function startEmbedded(dataDir: string) {
   let worker = spawn();
   let recovery: Promise<void> | undefined;
   let isClosing = false;
-  resources.defer(async () => void (await worker.terminate()));
+  resources.defer(async () => {
+    await worker.terminate();
+  });
   await once(worker, "message");
   resources.defer(async () => {
     isClosing = true;
