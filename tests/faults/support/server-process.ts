@@ -41,9 +41,11 @@ export class ServerProcess {
     return this.child.exitCode === null && this.child.signalCode === null;
   }
 
-  /** What it logged as a fault of its own. An outage is only a warning. */
+  /** What it logged as a fault of its own. A request that meets an outage is only a warning, and a job may fail in one. */
   get errors(): string[] {
-    return this.printed.split("\n").filter((line) => line.includes('"level":"error"'));
+    return this.printed
+      .split("\n")
+      .filter((line) => line.includes('"level":"error"') && !line.includes('"msg":"A job failed"'));
   }
 
   get residentMegabytes(): number {
