@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { linkSource } from "../platform/links";
 import { useTheme } from "../theme";
 import { navigationTheme } from "../theme/ThemeProvider";
+import { closeMenu } from "../ui/prompts";
 import type { Feature, ScreenEntry } from "./feature";
 import type { ParamList } from "./hooks";
 import { dispatchWaiting, HOME_ROUTE, navigationRef } from "./navigate";
@@ -11,6 +12,9 @@ import { dispatchWaiting, HOME_ROUTE, navigationRef } from "./navigate";
 const Stack = createNativeStackNavigator<ParamList>();
 
 type Screens = [keyof ParamList, ScreenEntry][];
+
+/** A menu belongs to the screen that opened it, which the browser's Back can leave. */
+const SCREEN_LISTENERS = { focus: closeMenu };
 
 const linkingFor = (screens: Screens): LinkingOptions<ParamList> => ({
   ...linkSource,
@@ -35,7 +39,11 @@ export function Navigator({ features }: { features: Feature[] }) {
       documentTitle={{ enabled: false }}
       onReady={dispatchWaiting}
     >
-      <Stack.Navigator initialRouteName={HOME_ROUTE.name} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={HOME_ROUTE.name}
+        screenOptions={{ headerShown: false }}
+        screenListeners={SCREEN_LISTENERS}
+      >
         {screens.map(([name, { component, title }]) => (
           <Stack.Screen key={name} name={name} component={component} options={{ title }} />
         ))}

@@ -1,8 +1,7 @@
 import { DefaultTheme } from "@react-navigation/native";
 import { useLayoutEffect, useMemo, type ReactNode } from "react";
-import { useColorScheme } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from "react-native-paper";
-import { applySystemTheme } from "../platform/system-theme";
+import { applySystemTheme, useSystemIsDark } from "../platform/system-theme";
 import { useThemePreference } from "./preference";
 import { ThemeContext, THEMES, type Theme } from "./theme";
 
@@ -58,7 +57,7 @@ export const navigationTheme = ({ scheme, colors }: Theme) => ({
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const preference = useThemePreference();
-  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const systemScheme = useSystemIsDark() ? "dark" : "light";
   const theme = THEMES[preference === "system" ? systemScheme : preference];
   const paper = useMemo(() => paperTheme(theme), [theme]);
 

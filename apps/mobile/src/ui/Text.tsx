@@ -18,7 +18,7 @@ export function Text({ variant = "body", color = "text", weight, centered, style
         variants[variant],
         { color: colors[color] },
         weight && { fontWeight: weight },
-        centered && { textAlign: "center" },
+        centered && { textAlign: "center", maxWidth: "100%" },
         style,
       ]}
       {...props}

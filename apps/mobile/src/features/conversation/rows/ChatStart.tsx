@@ -25,7 +25,7 @@ export function ChatStart() {
   return (
     <View style={styles.start}>
       <ChatAvatar chat={{ info, peerId }} size={56} />
-      <View>
+      <View style={styles.texts}>
         <Text variant="title" numberOfLines={2} style={styles.line}>
           {title}
         </Text>
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     paddingTop: space.xxl,
     paddingBottom: space.sm,
   },
+  texts: { alignSelf: "stretch" },
   line: { textAlign: "left" },
 });
