@@ -4,7 +4,7 @@ import type { TestServer, TestSocket, TestUser } from "./server";
 /** A person with an open socket. */
 export type Chatter = TestUser & {
   socket: TestSocket;
-  say(chatId: ChatId, text: string, extra?: Partial<RequestInput<"message:send">>): ReturnType<typeof say>;
+  say: (chatId: ChatId, text: string, extra?: Partial<RequestInput<"message:send">>) => ReturnType<typeof say>;
 };
 
 const say = (socket: TestSocket, chatId: ChatId, text: string, extra = {}) =>

@@ -85,7 +85,7 @@ export async function startServer(config: Config, surroundings?: Surroundings): 
     config,
     surroundings,
   );
-  const { db, http, log, pool } = context;
+  const { db, http, pool } = context;
 
   if (config.metrics) resources.use(serveMetrics(config.metrics, context, hub));
   resources.use(watchConnections(hub, authenticator, cluster, context));
