@@ -68,7 +68,11 @@ export function RowFrame({
         onAccessibilityTap={onMenu}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.menuButton, !showsMenuButton && styles.untouchable]}
+        style={[
+          styles.menuButton,
+          startsGroup ? styles.besideByline : styles.inGutter,
+          !showsMenuButton && styles.untouchable,
+        ]}
       >
         {showsMenuButton && (
           <View style={styles.menuFace}>
@@ -144,12 +148,14 @@ const useStyles = themedStyles((colors) => ({
   menuButton: {
     position: "absolute",
     top: -AVATAR_GAP,
-    end: space.xxxl,
     width: size.target,
     height: size.target,
     alignItems: "center",
     justifyContent: "center",
   },
+  // Clear of the content, which has controls of its own.
+  besideByline: { end: space.xxxl },
+  inGutter: { start: space.md },
   untouchable: { pointerEvents: "none" },
   menuFace: {
     paddingHorizontal: space.sm,
