@@ -1,4 +1,3 @@
-import { useRef, type RefObject } from "react";
 import {
   Pressable,
   type GestureResponderEvent,
@@ -20,18 +19,21 @@ interface TouchableProps extends Omit<PressableProps, "style"> {
 const LONG_PRESS_MS = 400;
 const MENU_ACTIONS = [{ name: "longpress", label: "More actions" }];
 
-const menuProps = (onMenu: () => void, touchedAt: RefObject<number>) => ({
+/** When the latest finger came down, on any control with a menu. */
+let touchedAt = 0;
+
+const menuProps = (onMenu: () => void) => ({
   delayLongPress: LONG_PRESS_MS,
   onLongPress() {
     haptic();
     onMenu();
   },
   onTouchStart({ timeStamp }: GestureResponderEvent) {
-    touchedAt.current = timeStamp;
+    touchedAt = timeStamp;
   },
   // A browser follows a lifted finger with a click, which would land on the new sheet and close it or choose from it.
   onTouchEnd(event: GestureResponderEvent) {
-    if (event.cancelable && event.timeStamp - touchedAt.current >= LONG_PRESS_MS) event.preventDefault();
+    if (event.cancelable && event.timeStamp - touchedAt >= LONG_PRESS_MS) event.preventDefault();
   },
   onContextMenu(event: { preventDefault(): void }) {
     event.preventDefault();
@@ -44,12 +46,11 @@ const menuProps = (onMenu: () => void, touchedAt: RefObject<number>) => ({
 /** A button, unless given another role, that shows when it is pressed. */
 export function Touchable({ style, feedback = "tint", onMenu, ...props }: TouchableProps) {
   const styles = useStyles();
-  const touchedAt = useRef(0);
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles[feedback], props.disabled && styles.dim]}
-      {...(onMenu && menuProps(onMenu, touchedAt))}
+      {...(onMenu && menuProps(onMenu))}
       {...props}
     />
   );
