@@ -19,7 +19,7 @@ export function Overlays() {
   const { toast } = useToast();
   return (
     <>
-      {menu && <MenuSheet key={menu.id} {...menu} />}
+      {menu && <MenuSheet key={`menu-${menu.id}`} {...menu} />}
       {question && (
         <Dialog title={question.title} message={question.message} onClose={() => question.answer(false)}>
           <Button
@@ -34,7 +34,7 @@ export function Overlays() {
       )}
       {toast && (
         <Snackbar
-          key={toast.id}
+          key={`toast-${toast.id}`}
           visible
           role="alert"
           duration={TOAST_MS}
