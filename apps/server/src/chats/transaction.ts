@@ -1,5 +1,5 @@
-import { DatabaseError } from "pg";
 import type { Context, Queryable } from "../core/context";
+import { errorCode } from "../core/failures";
 
 /** A transaction in progress, and what to tell devices once it is on disk. */
 export interface Work {
@@ -10,12 +10,6 @@ export interface Work {
 
 const DEADLOCK = "40P01";
 
-/** The code of the database's own error, if that is what this is. Drizzle wraps it. */
-export function sqlState(error: unknown): string | undefined {
-  const cause = error instanceof Error && !(error instanceof DatabaseError) ? error.cause : error;
-  return cause instanceof DatabaseError ? cause.code : undefined;
-}
-
 /** Runs `change` in a transaction, again if it is chosen to break a deadlock. Lock chats, then users, then the rest. */
 export async function transact<T>(context: Context, change: (work: Work) => Promise<T>, attempts = 3): Promise<T> {
   const effects: Parameters<Work["afterCommit"]>[0][] = [];
@@ -25,7 +19,7 @@ export async function transact<T>(context: Context, change: (work: Work) => Prom
       change({ tx, context, afterCommit: (effect) => effects.push(effect) }),
     );
   } catch (error) {
-    if (sqlState(error) === DEADLOCK && attempts > 1) return transact(context, change, attempts - 1);
+    if (errorCode(error) === DEADLOCK && attempts > 1) return transact(context, change, attempts - 1);
     throw error;
   }
   // Effects start in order and none waits for another. The change stands whatever becomes of them.

@@ -1,5 +1,5 @@
 import { Refusal } from "@messenger/contract";
-import { sqlState } from "../chats/transaction";
+import { errorCode } from "../core/failures";
 
 const BATCH_SIZE = 256;
 /** While the database is away, memory stays bounded and the rest are told to wait. */
@@ -26,7 +26,7 @@ export function createBatcher<Item, Result>(run: (items: Item[]) => Promise<Resu
       const results = await run(batch.map(({ item }) => item));
       results.forEach((result, index) => batch[index]?.resolve(result));
     } catch (error) {
-      const retryAlone = !isRetry && ONE_ITEMS_FAULT.test(sqlState(error) ?? "");
+      const retryAlone = !isRetry && ONE_ITEMS_FAULT.test(errorCode(error) ?? "");
       for (const waiting of batch) {
         if (retryAlone) await settle([waiting], true);
         else waiting.reject(error);
